@@ -1,0 +1,12 @@
+import os
+
+import socketio
+from django.core.asgi import get_asgi_application
+
+os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+django_application = get_asgi_application()
+
+# The socket server imports models, which requires the app registry that the call above loads.
+from turnout.realtime.server import create_socket_server  # noqa: E402
+
+application = socketio.ASGIApp(create_socket_server(), other_asgi_app=django_application)

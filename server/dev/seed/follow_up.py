@@ -1,0 +1,2 @@
+def seed_follow_up() -> None:
+    pass

@@ -1,0 +1,2 @@
+def seed_wallet_keys() -> None:
+    pass

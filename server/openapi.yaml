@@ -1,0 +1,1766 @@
+openapi: 3.0.3
+info:
+  title: Turnout API
+  version: 1.0.0
+paths:
+  /auth/request:
+    post:
+      operationId: authRequestCreate
+      description: Email a one-time code.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/sign-out:
+    post:
+      operationId: authSignOutCreate
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/verify:
+    post:
+      operationId: authVerifyCreate
+      description: Exchange a code for a session token. The first sign-in creates
+        the account.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerificationRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuthSession'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events:
+    get:
+      operationId: eventsList
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Event'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: eventsCreate
+      description: Create a draft. With no ticket type it gets a free one per attendance
+        mode.
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}:
+    get:
+      operationId: eventsRetrieve
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: eventsPartialUpdate
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedEventInputRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: eventsDestroy
+      description: Delete the event, or archive it if it has records to keep.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventDeletion'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/archive:
+    post:
+      operationId: eventsArchiveCreate
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/attendees:
+    get:
+      operationId: eventsAttendeesFeed
+      description: Return the attendees that changed after `cursor`, deleted ones
+        included.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          oneOf:
+          - type: string
+            pattern: ^[0-9]{1,18}\.[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          - type: string
+            maxLength: 0
+        description: The cursor of the previous page. Omit it to start from the beginning.
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeedPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: eventsAttendeesCreate
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewAttendeeRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attendee'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/attendees/{attendeeId}:
+    patch:
+      operationId: eventsAttendeesPartialUpdate
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: attendeeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAttendeeChangesRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attendee'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: eventsAttendeesDestroy
+      description: Soft-delete the attendee and return the tombstone.
+      parameters:
+      - in: path
+        name: attendeeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attendee'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/attendees/{attendeeId}/registration:
+    post:
+      operationId: eventsAttendeesRegistrationCreate
+      description: Give a seat to an invited or cancelled attendee.
+      parameters:
+      - in: path
+        name: attendeeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attendee'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: eventsAttendeesRegistrationDestroy
+      description: Cancel the registration and release the seat.
+      parameters:
+      - in: path
+        name: attendeeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attendee'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/attendees/{attendeeId}/reissue:
+    post:
+      operationId: eventsAttendeesReissueCreate
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: attendeeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attendee'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/publish:
+    post:
+      operationId: eventsPublishCreate
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /health:
+    get:
+      operationId: healthRetrieve
+      description: Report whether this process can reach PostgreSQL.
+      tags:
+      - health
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me:
+    get:
+      operationId: meRetrieve
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: meUpdate
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProfileRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sync:
+    post:
+      operationId: syncCreate
+      description: Apply a phone's queued operations. An empty list only records that
+        the phone synced.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+components:
+  schemas:
+    Attendee:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        firstName:
+          type: string
+        lastName:
+          type: string
+        email:
+          type: string
+          nullable: true
+        phone:
+          type: string
+          nullable: true
+        company:
+          type: string
+          nullable: true
+        staffNote:
+          type: string
+        ticketTypeId:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - invited
+          - registered
+          - paid
+          - cancelled
+          type: string
+          x-spec-enum-id: f764eaae83c6ef2d
+        paymentStatus:
+          enum:
+          - none
+          - pending
+          - paid
+          - refunded
+          type: string
+          x-spec-enum-id: 21b40746e692ad5c
+        passCode:
+          type: string
+        replacedPassCodes:
+          type: array
+          items:
+            type: string
+        walletAdded:
+          type: boolean
+        source:
+          enum:
+          - import
+          - manual
+          - walk_in
+          - web
+          type: string
+          x-spec-enum-id: 53a183ac3c654c58
+        seatTakenAt:
+          type: string
+          format: date-time
+          nullable: true
+        joinedOnlineAt:
+          type: string
+          format: date-time
+          nullable: true
+        revision:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        deletedAt:
+          type: string
+          format: date-time
+          nullable: true
+        checkIns:
+          type: array
+          items:
+            $ref: '#/components/schemas/CheckIn'
+      required:
+      - checkIns
+      - company
+      - createdAt
+      - deletedAt
+      - email
+      - eventId
+      - firstName
+      - id
+      - joinedOnlineAt
+      - lastName
+      - passCode
+      - paymentStatus
+      - phone
+      - replacedPassCodes
+      - revision
+      - seatTakenAt
+      - source
+      - staffNote
+      - status
+      - ticketTypeId
+      - updatedAt
+      - walletAdded
+    AttendeeChangesRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        firstName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        lastName:
+          type: string
+          maxLength: 100
+        email:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 254
+        phone:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 40
+        company:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 120
+        staffNote:
+          type: string
+          maxLength: 280
+        ticketTypeId:
+          type: string
+          format: uuid
+    AuthSession:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - token
+      - user
+    CheckIn:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        scannedAt:
+          type: string
+          format: date-time
+        scannedBy:
+          type: string
+          format: uuid
+          nullable: true
+        scannedByName:
+          type: string
+          nullable: true
+        deviceId:
+          type: string
+        admitted:
+          type: boolean
+          description: Whether staff saw a green card.
+        result:
+          enum:
+          - accepted
+          - duplicate
+          - rejected
+          type: string
+          x-spec-enum-id: 60346818026b389b
+        reason:
+          enum:
+          - invalid
+          - not_open
+          - closed
+          - pass_reissued
+          - cancelled
+          - virtual_ticket
+          - unpaid
+          - already_checked_in
+          - capacity_full
+          - null
+          type: string
+          x-spec-enum-id: 301838cc4202bb9b
+          nullable: true
+        reviewReason:
+          enum:
+          - pass_reissued
+          - cancelled
+          - virtual_ticket
+          - unpaid
+          - removed_member
+          - null
+          type: string
+          x-spec-enum-id: 02b06ebfbc0597e7
+          nullable: true
+        undoneAt:
+          type: string
+          format: date-time
+          nullable: true
+        undoneByName:
+          type: string
+          nullable: true
+      required:
+      - admitted
+      - deviceId
+      - id
+      - reason
+      - result
+      - reviewReason
+      - scannedAt
+      - scannedBy
+      - scannedByName
+      - undoneAt
+      - undoneByName
+    CheckInOperationRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - check_in
+          type: string
+          x-spec-enum-id: 6d28f68a59289044
+        eventId:
+          type: string
+          format: uuid
+        payload:
+          $ref: '#/components/schemas/CheckInPayloadRequest'
+      required:
+      - eventId
+      - id
+      - payload
+      - type
+    CheckInPayloadRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        scannedAt:
+          type: string
+          format: date-time
+        admitted:
+          type: boolean
+          nullable: true
+          description: Null asks the server to decide. A boolean reports the card
+            that staff saw.
+        reason:
+          enum:
+          - invalid
+          - not_open
+          - closed
+          - pass_reissued
+          - cancelled
+          - virtual_ticket
+          - unpaid
+          - already_checked_in
+          - capacity_full
+          - null
+          type: string
+          x-spec-enum-id: 301838cc4202bb9b
+          nullable: true
+        passCode:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{22}$
+      required:
+      - admitted
+      - passCode
+      - scannedAt
+    CreateAttendeeOperationRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - create_attendee
+          type: string
+          x-spec-enum-id: 4dde13fa84922421
+        eventId:
+          type: string
+          format: uuid
+        payload:
+          $ref: '#/components/schemas/CreateAttendeePayloadRequest'
+      required:
+      - eventId
+      - id
+      - payload
+      - type
+    CreateAttendeePayloadRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        attendee:
+          $ref: '#/components/schemas/QueuedAttendeeRequest'
+        registeredAt:
+          type: string
+          format: date-time
+      required:
+      - attendee
+      - registeredAt
+    Event:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        description:
+          type: string
+        format:
+          enum:
+          - in_person
+          - virtual
+          - hybrid
+          type: string
+          x-spec-enum-id: 97b4793b97fd291b
+        status:
+          enum:
+          - draft
+          - published
+          - live
+          - closed
+          - archived
+          type: string
+          x-spec-enum-id: 042d51df06dcf90d
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        timeZone:
+          type: string
+        venueName:
+          type: string
+          nullable: true
+        venueAddress:
+          type: string
+          nullable: true
+        venueLatitude:
+          type: number
+          format: double
+          nullable: true
+        venueLongitude:
+          type: number
+          format: double
+          nullable: true
+        countryCode:
+          type: string
+          nullable: true
+        virtualUrl:
+          type: string
+          nullable: true
+          description: Null except for the owner.
+        capacity:
+          type: integer
+          nullable: true
+        passRule:
+          enum:
+          - single_use
+          - multi_use
+          type: string
+          x-spec-enum-id: 7ef51579d82e6450
+        checkInOpensMin:
+          type: integer
+        registrationEnabled:
+          type: boolean
+        signageEnabled:
+          type: boolean
+        crmSyncEnabled:
+          type: boolean
+        updatedAt:
+          type: string
+          format: date-time
+        ticketTypes:
+          type: array
+          items:
+            $ref: '#/components/schemas/TicketType'
+        role:
+          enum:
+          - owner
+          - staff
+          - sponsor_rep
+          type: string
+          x-spec-enum-id: 045e77e9eed761c3
+          description: The caller's role.
+        sponsorId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The sponsor of a sponsor rep.
+        counts:
+          $ref: '#/components/schemas/EventCounts'
+      required:
+      - capacity
+      - checkInOpensMin
+      - countryCode
+      - counts
+      - crmSyncEnabled
+      - description
+      - endsAt
+      - format
+      - id
+      - name
+      - ownerId
+      - passRule
+      - registrationEnabled
+      - role
+      - signageEnabled
+      - sponsorId
+      - startsAt
+      - status
+      - ticketTypes
+      - timeZone
+      - updatedAt
+      - venueAddress
+      - venueLatitude
+      - venueLongitude
+      - venueName
+      - virtualUrl
+    EventCounts:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        registered:
+          type: integer
+          description: Attendees who hold a seat.
+        attended:
+          type: integer
+          description: People admitted or joined online, each once.
+      required:
+      - attended
+      - registered
+    EventDeletion:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        isDeleted:
+          type: boolean
+          description: False when the event was archived instead.
+      required:
+      - isDeleted
+    EventInputRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 5000
+        format:
+          enum:
+          - in_person
+          - virtual
+          - hybrid
+          type: string
+          x-spec-enum-id: 97b4793b97fd291b
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        venueName:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 120
+        venueAddress:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 240
+        venueLatitude:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        venueLongitude:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        countryCode:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^[A-Z]{2}$
+        virtualUrl:
+          type: string
+          nullable: true
+          minLength: 1
+          format: uri
+          maxLength: 2000
+        capacity:
+          type: integer
+          maximum: 1000000
+          minimum: 1
+          nullable: true
+        passRule:
+          enum:
+          - single_use
+          - multi_use
+          type: string
+          x-spec-enum-id: 7ef51579d82e6450
+        checkInOpensMin:
+          type: integer
+          maximum: 10080
+          minimum: 0
+        registrationEnabled:
+          type: boolean
+        signageEnabled:
+          type: boolean
+        crmSyncEnabled:
+          type: boolean
+        ticketTypes:
+          type: array
+          items:
+            $ref: '#/components/schemas/TicketTypeInputRequest'
+          maxItems: 30
+      required:
+      - endsAt
+      - format
+      - name
+      - startsAt
+      - timeZone
+    FeedPage:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attendee'
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+      required:
+      - cursor
+      - hasMore
+      - results
+    NewAttendeeRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        firstName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        lastName:
+          type: string
+          maxLength: 100
+        email:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 254
+        phone:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 40
+        company:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 120
+        staffNote:
+          type: string
+          maxLength: 280
+        ticketTypeId:
+          type: string
+          format: uuid
+        id:
+          type: string
+          format: uuid
+          description: Makes the request idempotent.
+        passCode:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{22}$
+      required:
+      - firstName
+    OperationRequest:
+      oneOf:
+      - $ref: '#/components/schemas/CheckInOperationRequest'
+      - $ref: '#/components/schemas/WalkInOperationRequest'
+      - $ref: '#/components/schemas/UndoCheckInOperationRequest'
+      - $ref: '#/components/schemas/CreateAttendeeOperationRequest'
+      - $ref: '#/components/schemas/UpdateAttendeeOperationRequest'
+    OperationResult:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          nullable: true
+        status:
+          enum:
+          - applied
+          - rejected
+          - retry
+          type: string
+          x-spec-enum-id: fc7bc0444e62f36a
+        result:
+          enum:
+          - accepted
+          - duplicate
+          - rejected
+          - null
+          type: string
+          x-spec-enum-id: 60346818026b389b
+          nullable: true
+        reason:
+          enum:
+          - invalid
+          - not_open
+          - closed
+          - pass_reissued
+          - cancelled
+          - virtual_ticket
+          - unpaid
+          - already_checked_in
+          - capacity_full
+          - null
+          type: string
+          x-spec-enum-id: 301838cc4202bb9b
+          nullable: true
+        attendee:
+          allOf:
+          - $ref: '#/components/schemas/Attendee'
+          nullable: true
+        code:
+          type: string
+          description: The error code, unless applied.
+        message:
+          type: string
+        details:
+          type: object
+          additionalProperties: {}
+      required:
+      - id
+      - status
+    PatchedAttendeeChangesRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        firstName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        lastName:
+          type: string
+          maxLength: 100
+        email:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 254
+        phone:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 40
+        company:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 120
+        staffNote:
+          type: string
+          maxLength: 280
+        ticketTypeId:
+          type: string
+          format: uuid
+    PatchedEventInputRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 5000
+        format:
+          enum:
+          - in_person
+          - virtual
+          - hybrid
+          type: string
+          x-spec-enum-id: 97b4793b97fd291b
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        venueName:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 120
+        venueAddress:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 240
+        venueLatitude:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        venueLongitude:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        countryCode:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^[A-Z]{2}$
+        virtualUrl:
+          type: string
+          nullable: true
+          minLength: 1
+          format: uri
+          maxLength: 2000
+        capacity:
+          type: integer
+          maximum: 1000000
+          minimum: 1
+          nullable: true
+        passRule:
+          enum:
+          - single_use
+          - multi_use
+          type: string
+          x-spec-enum-id: 7ef51579d82e6450
+        checkInOpensMin:
+          type: integer
+          maximum: 10080
+          minimum: 0
+        registrationEnabled:
+          type: boolean
+        signageEnabled:
+          type: boolean
+        crmSyncEnabled:
+          type: boolean
+        ticketTypes:
+          type: array
+          items:
+            $ref: '#/components/schemas/TicketTypeInputRequest'
+          maxItems: 30
+    ProfileRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 60
+      required:
+      - displayName
+    QueuedAttendeeRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        firstName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        lastName:
+          type: string
+          maxLength: 100
+        email:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 254
+        phone:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 40
+        company:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 120
+        staffNote:
+          type: string
+          maxLength: 280
+        ticketTypeId:
+          type: string
+          format: uuid
+        id:
+          type: string
+          format: uuid
+        passCode:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{22}$
+      required:
+      - firstName
+      - id
+      - passCode
+      - ticketTypeId
+    SignInRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    SyncRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        deviceId:
+          type: string
+          minLength: 1
+          maxLength: 64
+        operations:
+          type: array
+          items:
+            $ref: '#/components/schemas/OperationRequest'
+          maxItems: 1000
+      required:
+      - deviceId
+      - operations
+    SyncResult:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OperationResult'
+        serverTime:
+          type: string
+          format: date-time
+          description: Phones correct their clock with it.
+      required:
+      - results
+      - serverTime
+    TicketType:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        attendanceMode:
+          enum:
+          - in_person
+          - virtual
+          type: string
+          x-spec-enum-id: e59723e0808c37a6
+        isPriced:
+          type: boolean
+        priceCents:
+          type: integer
+          description: Only the owner receives it.
+        currency:
+          type: string
+        quota:
+          type: integer
+          nullable: true
+      required:
+      - attendanceMode
+      - currency
+      - id
+      - isPriced
+      - name
+      - quota
+    TicketTypeInputRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        attendanceMode:
+          enum:
+          - in_person
+          - virtual
+          type: string
+          x-spec-enum-id: e59723e0808c37a6
+        priceCents:
+          type: integer
+          maximum: 2000000000
+          minimum: 0
+        currency:
+          type: string
+          minLength: 1
+          pattern: ^[A-Z]{3}$
+        quota:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+          nullable: true
+      required:
+      - name
+    UndoCheckInOperationRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - undo_check_in
+          type: string
+          x-spec-enum-id: ce9d8c6921f8a683
+        eventId:
+          type: string
+          format: uuid
+        payload:
+          $ref: '#/components/schemas/UndoPayloadRequest'
+      required:
+      - eventId
+      - id
+      - payload
+      - type
+    UndoPayloadRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        checkInIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+          minItems: 1
+      required:
+      - checkInIds
+    UpdateAttendeeOperationRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - update_attendee
+          type: string
+          x-spec-enum-id: 22ed7f5cc1962df2
+        eventId:
+          type: string
+          format: uuid
+        payload:
+          $ref: '#/components/schemas/UpdateAttendeePayloadRequest'
+      required:
+      - eventId
+      - id
+      - payload
+      - type
+    UpdateAttendeePayloadRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        attendeeId:
+          type: string
+          format: uuid
+        changes:
+          $ref: '#/components/schemas/AttendeeChangesRequest'
+      required:
+      - attendeeId
+      - changes
+    User:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+        displayName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - displayName
+      - email
+      - id
+    VerificationRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+        deviceId:
+          type: string
+          minLength: 1
+          maxLength: 64
+      required:
+      - code
+      - deviceId
+      - email
+    WalkInOperationRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - walk_in
+          type: string
+          x-spec-enum-id: dcad51047af7d389
+        eventId:
+          type: string
+          format: uuid
+        payload:
+          $ref: '#/components/schemas/WalkInPayloadRequest'
+      required:
+      - eventId
+      - id
+      - payload
+      - type
+    WalkInPayloadRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        scannedAt:
+          type: string
+          format: date-time
+        admitted:
+          type: boolean
+          nullable: true
+          description: Null asks the server to decide. A boolean reports the card
+            that staff saw.
+        reason:
+          enum:
+          - invalid
+          - not_open
+          - closed
+          - pass_reissued
+          - cancelled
+          - virtual_ticket
+          - unpaid
+          - already_checked_in
+          - capacity_full
+          - null
+          type: string
+          x-spec-enum-id: 301838cc4202bb9b
+          nullable: true
+        attendee:
+          $ref: '#/components/schemas/QueuedAttendeeRequest'
+      required:
+      - admitted
+      - attendee
+      - scannedAt
+    Error:
+      type: object
+      required:
+      - code
+      - message
+      - details
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        details:
+          type: object
+          additionalProperties: true
+          properties:
+            fields:
+              type: array
+              items:
+                type: object
+                required:
+                - field
+                - code
+                - message
+                properties:
+                  field:
+                    type: string
+                  code:
+                    type: string
+                  message:
+                    type: string
+  securitySchemes:
+    tokenAuth:
+      type: http
+      scheme: bearer

@@ -1,0 +1,21 @@
+import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
+
+from tests.factories import build_check_in_operation, create_attendee, send_operations
+
+
+@pytest.mark.parametrize("scan_count", [1, 50])
+def test_check_ins_take_at_most_twelve_statements(
+    event, owner_client, django_capture_on_commit_callbacks, scan_count
+):
+    operations = [build_check_in_operation(create_attendee(event)) for _ in range(scan_count)]
+
+    with (
+        CaptureQueriesContext(connection) as context,
+        django_capture_on_commit_callbacks(execute=True),
+    ):
+        send_operations(owner_client, *operations)
+
+    statements = [query["sql"] for query in context if "SAVEPOINT" not in query["sql"]]
+    assert len(statements) <= 12

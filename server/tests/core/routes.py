@@ -1,0 +1,5 @@
+from tests.roles import PUBLIC
+
+ROUTES = {
+    "GET /health": PUBLIC,
+}

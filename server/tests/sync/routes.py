@@ -1,0 +1,5 @@
+from tests.roles import SIGNED_IN
+
+ROUTES = {
+    "POST /sync": SIGNED_IN,
+}

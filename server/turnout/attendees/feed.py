@@ -1,0 +1,97 @@
+"""The attendee change feed, which fills and updates each phone's cache.
+
+Rows are built from `values()` with their JSON names, because a serializer and the camel-case
+renderer take four times as long. `serializers.AttendeeSerializer` describes the result.
+"""
+
+from collections import defaultdict
+from collections.abc import Collection
+from typing import Any, NamedTuple
+from uuid import UUID
+
+from django.db.models import Q, QuerySet
+
+from turnout.attendees.models import Attendee
+from turnout.checkins.models import CheckIn
+from turnout.events.models import Event
+
+PAGE_SIZE = 2500
+
+ATTENDEE_COLUMNS = {
+    "id": "id",
+    "eventId": "event_id",
+    "firstName": "first_name",
+    "lastName": "last_name",
+    "email": "email",
+    "phone": "phone",
+    "company": "company",
+    "staffNote": "staff_note",
+    "ticketTypeId": "ticket_type_id",
+    "status": "status",
+    "paymentStatus": "payment_status",
+    "passCode": "pass_code",
+    "replacedPassCodes": "replaced_pass_codes",
+    "walletAdded": "wallet_added",
+    "source": "source",
+    "seatTakenAt": "seat_taken_at",
+    "joinedOnlineAt": "online_attendance__joined_at",
+    "revision": "revision",
+    "createdAt": "created_at",
+    "updatedAt": "updated_at",
+    "deletedAt": "deleted_at",
+}
+CHECK_IN_COLUMNS = {
+    "id": "id",
+    "scannedAt": "scanned_at",
+    "scannedBy": "scanned_by_id",
+    "scannedByName": "scanned_by__display_name",
+    "deviceId": "device_id",
+    "admitted": "admitted",
+    "result": "result",
+    "reason": "reason",
+    "reviewReason": "review_reason",
+    "undoneAt": "undone_at",
+    "undoneByName": "undone_by__display_name",
+}
+
+AttendeeRow = dict[str, Any]
+
+
+class FeedCursor(NamedTuple):
+    revision: int = 0
+    attendee_id: UUID = UUID(int=0)
+
+    def __str__(self) -> str:
+        return f"{self.revision}.{self.attendee_id}"
+
+
+def read_feed_page(*, event: Event, cursor: FeedCursor) -> dict[str, Any]:
+    later_attendees = event.attendees.filter(
+        Q(revision__gt=cursor.revision) | Q(id__gt=cursor.attendee_id),
+        revision__gte=cursor.revision,
+    )
+    rows = _read_rows(later_attendees.order_by("revision", "id")[:PAGE_SIZE])
+    next_cursor = FeedCursor(rows[-1]["revision"], rows[-1]["id"]) if rows else cursor
+    return {"results": rows, "cursor": str(next_cursor), "hasMore": len(rows) == PAGE_SIZE}
+
+
+def read_attendee_rows(attendee_ids: Collection[UUID]) -> dict[UUID, AttendeeRow]:
+    return {row["id"]: row for row in _read_rows(Attendee.objects.filter(id__in=attendee_ids))}
+
+
+def _read_rows(attendees: QuerySet[Attendee]) -> list[AttendeeRow]:
+    # Check-ins are read second, so they are never older than their row's revision. If they are
+    # newer, the attendee has a higher revision by now and comes through the feed again.
+    rows = [
+        dict(zip(ATTENDEE_COLUMNS, values, strict=True))
+        for values in attendees.values_list(*ATTENDEE_COLUMNS.values())
+    ]
+    check_ins = CheckIn.objects.filter(attendee_id__in=[row["id"] for row in rows])
+    check_ins_by_attendee = defaultdict(list)
+    for attendee_id, *values in check_ins.order_by("scanned_at", "id").values_list(
+        "attendee_id", *CHECK_IN_COLUMNS.values()
+    ):
+        check_ins_by_attendee[attendee_id].append(dict(zip(CHECK_IN_COLUMNS, values, strict=True)))
+    for row in rows:
+        row["checkIns"] = check_ins_by_attendee[row["id"]]
+    return rows

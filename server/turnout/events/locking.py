@@ -1,0 +1,45 @@
+"""The per-event lock and revision counter on which seats, admissions and the change feed rely.
+
+Every writer of an event's attendees or check-ins holds the lock, so revisions commit in order and
+a feed cursor never skips a row. Hold it for less than 500 ms, and make no network call under it.
+"""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import UUID
+
+from django.db import connection, transaction
+
+from turnout.core.errors import NotFoundError
+from turnout.realtime.emitter import emit_on_commit
+from turnout.realtime.rooms import get_team_room
+
+
+@contextmanager
+def lock_event(event_id: UUID) -> Iterator[None]:
+    """Open a transaction that holds the event's advisory lock, which queues waiters in order."""
+    lock_key = int.from_bytes(event_id.bytes[:8], signed=True)
+    with transaction.atomic():
+        with connection.cursor() as cursor:
+            cursor.execute("SELECT pg_advisory_xact_lock(%s)", [lock_key])
+        yield
+
+
+def advance_revision(event_id: UUID) -> int:
+    """Return the next revision and announce it to the team on commit. Requires `lock_event`."""
+    # The ORM has no UPDATE ... RETURNING, and a second query would lengthen every scan.
+    with connection.cursor() as cursor:
+        cursor.execute(
+            "UPDATE events_eventrevision SET value = value + 1 WHERE event_id = %s RETURNING value",
+            [event_id],
+        )
+        row = cursor.fetchone()
+    if row is None:
+        raise NotFoundError("event_not_found", f"Event {event_id} was deleted.")
+    revision: int = row[0]
+    emit_on_commit(
+        name="counts",
+        data={"eventId": str(event_id), "revision": revision},
+        room=get_team_room(event_id),
+    )
+    return revision

@@ -1,0 +1,122 @@
+from typing import Any
+
+from django.db import transaction
+from django.utils import timezone
+
+from turnout.accounts.models import User
+from turnout.core.errors import ConflictError, InvalidFieldError
+from turnout.events.locking import lock_event
+from turnout.events.models import AttendanceMode, Event, EventRevision, Role
+from turnout.events.signals import event_published, event_updated
+from turnout.events.ticket_types import (
+    get_default_ticket_types,
+    replace_ticket_types,
+    validate_ticket_types,
+)
+from turnout.realtime.emitter import close_sockets_on_commit, emit_on_commit
+from turnout.realtime.rooms import get_audience_room
+
+CALENDAR_FIELDS = {"name", "format", "starts_at", "ends_at", "venue_name", "venue_address"}
+
+
+@transaction.atomic
+def create_event(
+    *, owner: User, ticket_types: list[dict[str, Any]] | None = None, **fields: Any
+) -> Event:
+    event = Event(owner=owner, **fields)
+    _validate_schedule(event)
+    event.save()
+    EventRevision.objects.create(event=event)
+    event.memberships.create(user=owner, role=Role.OWNER)
+    replace_ticket_types(event=event, definitions=ticket_types or get_default_ticket_types(event))
+    validate_ticket_types(event)
+    return event
+
+
+def update_event(
+    *, event: Event, ticket_types: list[dict[str, Any]] | None = None, **fields: Any
+) -> None:
+    with lock_event(event.id):
+        event.refresh_from_db()
+        changed_fields = {name for name, value in fields.items() if getattr(event, name) != value}
+        for name in changed_fields:
+            setattr(event, name, fields[name])
+        if changed_fields & CALENDAR_FIELDS:
+            event.calendar_sequence += 1
+        _validate_schedule(event)
+        if ticket_types is not None:
+            definitions = ticket_types or get_default_ticket_types(event)
+            replace_ticket_types(event=event, definitions=definitions)
+        validate_ticket_types(event)
+        if event.published_at:
+            _validate_completeness(event)
+        _save_event(event)
+        event_updated.send(sender=Event, event=event, changed_fields=changed_fields)
+
+
+def publish_event(*, event: Event) -> None:
+    with lock_event(event.id):
+        event.refresh_from_db()
+        if event.archived_at:
+            raise ConflictError("event_archived", f"Event {event.id} is archived.")
+        if event.published_at:
+            return
+        _validate_completeness(event)
+        event.published_at = timezone.now()
+        _save_event(event)
+        event_published.send(sender=Event, event=event)
+
+
+def archive_event(*, event: Event) -> None:
+    with lock_event(event.id):
+        event.refresh_from_db()
+        event.archived_at = event.archived_at or timezone.now()
+        _save_event(event)
+
+
+def delete_event(*, event: Event) -> bool:
+    """Delete the event, or archive it if it has records to keep. Return whether it was deleted."""
+    with lock_event(event.id):
+        event.refresh_from_db()
+        # A phone may still hold unsent check-ins of an event that has been live.
+        has_been_live = event.published_at is not None and timezone.now() >= event.opens_at
+        if has_been_live or event.check_ins.exists():
+            archive_event(event=event)
+            return False
+        close_sockets_on_commit(room=get_audience_room(event.id))
+        event.delete()
+        return True
+
+
+def list_missing_requirements(event: Event) -> list[str]:
+    """Return the codes of what the event's format requires for publishing and the event lacks."""
+    missing_requirements = []
+    if AttendanceMode.IN_PERSON in event.attendance_modes and not event.venue_name:
+        missing_requirements.append("venue_name")
+    if AttendanceMode.VIRTUAL in event.attendance_modes and not event.virtual_url:
+        missing_requirements.append("virtual_url")
+    offered_modes = {ticket_type.attendance_mode for ticket_type in event.ticket_types.all()}
+    return missing_requirements + [
+        f"{mode}_ticket" for mode in event.attendance_modes if mode not in offered_modes
+    ]
+
+
+def _validate_completeness(event: Event) -> None:
+    if missing := list_missing_requirements(event):
+        raise ConflictError(
+            "event_incomplete", f"A published event requires: {missing}.", {"missing": missing}
+        )
+
+
+def _validate_schedule(event: Event) -> None:
+    if event.ends_at <= event.starts_at:
+        raise InvalidFieldError(
+            field="endsAt", code="ends_before_start", message="endsAt must be after startsAt."
+        )
+
+
+def _save_event(event: Event) -> None:
+    event.save()
+    emit_on_commit(
+        name="event:update", data={"eventId": str(event.id)}, room=get_audience_room(event.id)
+    )

@@ -1,0 +1,5 @@
+from django.urls import path
+
+from turnout.portal import views
+
+urlpatterns = [path("p/<slug:portal_token>", views.HomeView.as_view(), name="portal-home")]
