@@ -1,0 +1,160 @@
+import type { Attendee, CheckIn, Schemas, User } from '../api/types';
+import { isCancelled, listAdmissions } from './attendees';
+import { isUndecided, type PendingOp, type ScanOperation } from './operations';
+
+export interface AttendeeIndex {
+  byId: ReadonlyMap<string, Attendee>;
+  /** Current and replaced pass codes. */
+  idByPassCode: ReadonlyMap<string, string>;
+}
+
+/** What the phone knows about an event's attendees: the server's rows with its queue applied. */
+export interface AttendeeSnapshot {
+  /** Includes deleted attendees, whose passes must scan as cancelled. */
+  attendees: readonly Attendee[];
+  byId: ReadonlyMap<string, Attendee>;
+  findByPassCode(passCode: string): Attendee | undefined;
+  /** The attendee that each queued operation concerns, by operation id. */
+  attendeeIdByOperation: ReadonlyMap<string, string>;
+}
+
+export interface Author {
+  user: User;
+  deviceId: string;
+}
+
+export function projectOperations(
+  rows: AttendeeIndex,
+  operations: readonly PendingOp[],
+  author: Author,
+): AttendeeSnapshot {
+  const byId = new Map(rows.byId);
+  const idByNewPassCode = new Map<string, string>();
+  const attendeeIdByOperation = new Map<string, string>();
+
+  function findByPassCode(passCode: string): Attendee | undefined {
+    return byId.get(rows.idByPassCode.get(passCode) ?? idByNewPassCode.get(passCode) ?? '');
+  }
+
+  function applyOperation(operation: PendingOp): Attendee | undefined {
+    switch (operation.type) {
+      case 'check_in': {
+        const attendee = findByPassCode(operation.payload.passCode);
+        return attendee && addCheckIn(attendee, buildCheckIn(operation, author));
+      }
+      case 'walk_in': {
+        const { attendee: fields, admitted, reason } = operation.payload;
+        const stored = byId.get(fields.id);
+        if (!admitted && reason !== 'unpaid') {
+          return stored && { ...stored, deletedAt: operation.createdAt };
+        }
+        const attendee = stored ?? buildAttendee(fields, operation, 'walk_in');
+        return addCheckIn(attendee, buildCheckIn(operation, author));
+      }
+      case 'undo_check_in': {
+        const { checkInIds } = operation.payload;
+        const attendee = byId.get(operation.attendeeId ?? '');
+        return attendee && undoCheckIns(attendee, checkInIds, operation.createdAt, author);
+      }
+      case 'create_attendee': {
+        const fields = operation.payload.attendee;
+        return byId.get(fields.id) ?? buildAttendee(fields, operation, 'manual');
+      }
+      case 'update_attendee': {
+        const attendee = byId.get(operation.payload.attendeeId);
+        const paymentStatus = operation.paymentStatus ?? attendee?.paymentStatus ?? 'none';
+        return attendee && { ...attendee, ...operation.payload.changes, paymentStatus };
+      }
+      default:
+        return undefined;
+    }
+  }
+
+  for (const operation of operations) {
+    const attendee = isUndecided(operation) ? undefined : applyOperation(operation);
+    if (attendee) {
+      byId.set(attendee.id, attendee);
+      idByNewPassCode.set(attendee.passCode, attendee.id);
+      attendeeIdByOperation.set(operation.id, attendee.id);
+    }
+  }
+  return { attendees: [...byId.values()], byId, findByPassCode, attendeeIdByOperation };
+}
+
+function buildAttendee(
+  fields: Schemas['QueuedAttendeeRequest'],
+  { eventId, createdAt, paymentStatus = 'none' }: PendingOp,
+  source: Attendee['source'],
+): Attendee {
+  return {
+    id: fields.id,
+    eventId,
+    firstName: fields.firstName,
+    lastName: fields.lastName ?? '',
+    email: fields.email?.toLowerCase() ?? null,
+    phone: fields.phone ?? null,
+    company: fields.company ?? null,
+    staffNote: fields.staffNote ?? '',
+    ticketTypeId: fields.ticketTypeId,
+    status: 'registered',
+    paymentStatus,
+    passCode: fields.passCode,
+    replacedPassCodes: [],
+    walletAdded: false,
+    source,
+    seatTakenAt: createdAt,
+    joinedOnlineAt: null,
+    revision: 0,
+    createdAt,
+    updatedAt: createdAt,
+    deletedAt: null,
+    checkIns: [],
+  };
+}
+
+function buildCheckIn({ id, payload }: ScanOperation, { user, deviceId }: Author): CheckIn {
+  const refusedResult = payload.reason === 'already_checked_in' ? 'duplicate' : 'rejected';
+  return {
+    id,
+    scannedAt: payload.scannedAt,
+    scannedBy: user.id,
+    scannedByName: user.displayName,
+    deviceId,
+    admitted: payload.admitted === true,
+    result: payload.admitted ? 'accepted' : refusedResult,
+    reason: payload.reason ?? null,
+    reviewReason: null,
+    undoneAt: null,
+    undoneByName: null,
+  };
+}
+
+function addCheckIn(attendee: Attendee, checkIn: CheckIn): Attendee {
+  const checkIns = [...attendee.checkIns.filter(({ id }) => id !== checkIn.id), checkIn];
+  const takesSeat = checkIn.admitted && attendee.status === 'invited' && !isCancelled(attendee);
+  return takesSeat
+    ? { ...attendee, checkIns, status: 'registered', seatTakenAt: checkIn.scannedAt }
+    : { ...attendee, checkIns };
+}
+
+function undoCheckIns(
+  attendee: Attendee,
+  checkInIds: string[],
+  undoneAt: string,
+  { user }: Author,
+): Attendee {
+  const checkIns = attendee.checkIns.map(checkIn =>
+    checkInIds.includes(checkIn.id) && checkIn.undoneAt === null
+      ? { ...checkIn, undoneAt, undoneByName: user.displayName }
+      : checkIn,
+  );
+  const updated = { ...attendee, checkIns };
+  const tookSeat = checkIns.some(({ scannedAt }) => scannedAt === attendee.seatTakenAt);
+  const releasesSeat = tookSeat && attendee.source !== 'walk_in' && !listAdmissions(updated).length;
+  return releasesSeat ? { ...updated, status: 'invited', seatTakenAt: null } : updated;
+}
+
+/** Whether the queue holds an operation on the attendee. */
+export function isQueued(snapshot: AttendeeSnapshot, attendeeId: string): boolean {
+  return [...snapshot.attendeeIdByOperation.values()].includes(attendeeId);
+}

@@ -1,0 +1,18 @@
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { PREFERENCES_KEY } from '../db/keys';
+import { deviceStorage } from '../db/storage';
+
+interface Preferences {
+  isScannerMuted: boolean;
+  /** Whether this phone has opted in to announcements. */
+  isPushEnabled: boolean;
+}
+
+/** Settings of this phone, whoever is signed in. */
+export const usePreferencesStore = create<Preferences>()(
+  persist((): Preferences => ({ isScannerMuted: false, isPushEnabled: false }), {
+    name: PREFERENCES_KEY,
+    storage: createJSONStorage(() => deviceStorage),
+  }),
+);

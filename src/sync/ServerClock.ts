@@ -1,0 +1,33 @@
+import { CLOCK_OFFSET_KEY } from '../db/keys';
+import { type KeyValueStorage, readJson } from '../db/keyValueStorage';
+
+/** A smaller change is network latency, and applying it could reorder this phone's scans. */
+const MIN_OFFSET_CHANGE_MS = 1_000;
+
+/** The phone's clock, corrected by its offset from the server. */
+export class ServerClock {
+  private offsetMs = 0;
+
+  constructor(private readonly storage: KeyValueStorage) {}
+
+  async load(): Promise<void> {
+    this.offsetMs = (await readJson<number>(this.storage, CLOCK_OFFSET_KEY)) ?? 0;
+  }
+
+  getTime(): number {
+    return Date.now() + this.offsetMs;
+  }
+
+  getIsoTime(): string {
+    return new Date(this.getTime()).toISOString();
+  }
+
+  /** `serverTime` comes from a response that has just arrived. */
+  async measureOffset(serverTime: string): Promise<void> {
+    const offsetMs = Date.parse(serverTime) - Date.now();
+    if (Math.abs(offsetMs - this.offsetMs) >= MIN_OFFSET_CHANGE_MS) {
+      this.offsetMs = offsetMs;
+      await this.storage.setItem(CLOCK_OFFSET_KEY, JSON.stringify(offsetMs));
+    }
+  }
+}
