@@ -1,0 +1,60 @@
+import React, { type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../constants/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string | null;
+  titleColor?: string;
+  leading?: ReactNode;
+  /** Defaults to a chevron when the row can be pressed. Pass null for nothing. */
+  trailing?: ReactNode;
+  onPress?(): void;
+  isDisabled?: boolean;
+  /** Hides the divider. */
+  isLast?: boolean;
+}
+
+export function ListRow(props: ListRowProps) {
+  const { title, subtitle, titleColor, leading, onPress, isDisabled, isLast } = props;
+  const chevron = onPress && <Icon name="chevron-right" size={18} color={colors.textSecondary} />;
+  const style = [styles.row, !isLast && styles.divider];
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="detail" color={colors.textSecondary} numberOfLines={3}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {props.trailing === undefined ? chevron : props.trailing}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={() => onPress()} disabled={isDisabled} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.grid,
+    minHeight: 56,
+    paddingVertical: 11,
+  },
+  divider: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  text: { flex: 1 },
+});

@@ -1,0 +1,15 @@
+import React from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { colors, typography } from '../constants/theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: string;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({ variant = 'body', color = colors.text, align, style, ...props }: TextProps) {
+  return (
+    <NativeText style={[typography[variant], { color, textAlign: align }, style]} {...props} />
+  );
+}

@@ -1,0 +1,16 @@
+import { type Context, createContext, useContext } from 'react';
+
+/** Creates a context, and a hook that throws outside the context's provider. */
+export function createRequiredContext<Value>(name: string): [Context<Value | null>, () => Value] {
+  const context = createContext<Value | null>(null);
+
+  function useRequiredValue(): Value {
+    const value = useContext(context);
+    if (value === null) {
+      throw new Error(`${name}Context has no provider above this component.`);
+    }
+    return value;
+  }
+
+  return [context, useRequiredValue];
+}

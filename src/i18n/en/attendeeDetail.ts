@@ -1,0 +1,3 @@
+export const attendeeDetail = {} as const;
+
+export const attendeeDetailErrors = {} as const;

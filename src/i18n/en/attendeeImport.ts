@@ -1,0 +1,3 @@
+export const attendeeImport = {} as const;
+
+export const attendeeImportErrors = {} as const;

@@ -1,0 +1,3 @@
+export const attendees = {} as const;
+
+export const attendeesErrors = {} as const;

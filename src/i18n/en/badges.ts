@@ -1,0 +1,3 @@
+export const badges = {} as const;
+
+export const badgesErrors = {} as const;

@@ -1,0 +1,3 @@
+export const crm = {} as const;
+
+export const crmErrors = {} as const;

@@ -1,0 +1,3 @@
+export const followUp = {} as const;
+
+export const followUpErrors = {} as const;

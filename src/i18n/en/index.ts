@@ -1,0 +1,69 @@
+import { account, accountErrors } from './account';
+import { agenda, agendaErrors } from './agenda';
+import { attendeeDetail, attendeeDetailErrors } from './attendeeDetail';
+import { attendeeImport, attendeeImportErrors } from './attendeeImport';
+import { attendees, attendeesErrors } from './attendees';
+import { auth, authErrors } from './auth';
+import { badges, badgesErrors } from './badges';
+import { common, commonErrors } from './common';
+import { crm, crmErrors } from './crm';
+import { eventHub, eventHubErrors } from './eventHub';
+import { eventSetup, eventSetupErrors } from './eventSetup';
+import { events, eventsErrors } from './events';
+import { followUp, followUpErrors } from './followUp';
+import { messages, messagesErrors } from './messages';
+import { payments, paymentsErrors } from './payments';
+import { reports, reportsErrors } from './reports';
+import { scanner, scannerErrors } from './scanner';
+import { sponsors, sponsorsErrors } from './sponsors';
+import { syncStatus, syncStatusErrors } from './syncStatus';
+import { team, teamErrors } from './team';
+import { walkIn, walkInErrors } from './walkIn';
+
+export const en = {
+  account,
+  agenda,
+  attendeeDetail,
+  attendeeImport,
+  attendees,
+  auth,
+  badges,
+  common,
+  crm,
+  eventHub,
+  eventSetup,
+  events,
+  followUp,
+  messages,
+  payments,
+  reports,
+  scanner,
+  sponsors,
+  syncStatus,
+  team,
+  walkIn,
+  /** By API error code. */
+  errors: {
+    ...accountErrors,
+    ...agendaErrors,
+    ...attendeeDetailErrors,
+    ...attendeeImportErrors,
+    ...attendeesErrors,
+    ...authErrors,
+    ...badgesErrors,
+    ...commonErrors,
+    ...crmErrors,
+    ...eventHubErrors,
+    ...eventSetupErrors,
+    ...eventsErrors,
+    ...followUpErrors,
+    ...messagesErrors,
+    ...paymentsErrors,
+    ...reportsErrors,
+    ...scannerErrors,
+    ...sponsorsErrors,
+    ...syncStatusErrors,
+    ...teamErrors,
+    ...walkInErrors,
+  },
+} as const;

@@ -1,0 +1,3 @@
+export const reports = { title: 'Reports', tileSubtitle: 'Live' } as const;
+
+export const reportsErrors = {} as const;

@@ -1,0 +1,3 @@
+export const scanner = {} as const;
+
+export const scannerErrors = {} as const;

@@ -1,0 +1,3 @@
+export const walkIn = {} as const;
+
+export const walkInErrors = {} as const;

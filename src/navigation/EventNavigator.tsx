@@ -1,0 +1,67 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import React, { type ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEvents } from '../api/events';
+import type { Event } from '../api/types';
+import { EmptyState } from '../components/EmptyState';
+import { Screen } from '../components/Screen';
+import { EventContext, EventSocketContext } from './EventContext';
+import { eventScreens } from './eventScreens';
+import type { RootScreenProps } from './types';
+import { useEventConnection } from './useEventConnection';
+
+const Stack = createNativeStackNavigator();
+
+/** The stack of one event. It provides the event and its socket to each of its screens. */
+export function EventNavigator({ route }: RootScreenProps<'Event'>) {
+  const event = useEvents().data?.find(({ id }) => id === route.params.eventId);
+  return event ? <EventStack key={event.id} event={event} /> : <EventUnavailableScreen />;
+}
+
+function EventStack({ event }: { event: Event }) {
+  const socket = useEventConnection(event);
+  return (
+    <EventContext value={event}>
+      <EventSocketContext value={socket}>
+        <Stack.Navigator
+          initialRouteName={event.role === 'sponsor_rep' ? 'LeadScanner' : 'EventHub'}
+          screenOptions={{ headerShown: false, freezeOnBlur: true }}
+        >
+          {Object.entries(eventScreens).map(([name, { component, roles }]) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={roles.includes(event.role) ? (component as ComponentType) : NoAccessScreen}
+            />
+          ))}
+        </Stack.Navigator>
+      </EventSocketContext>
+    </EventContext>
+  );
+}
+
+function NoAccessScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title="">
+      <EmptyState
+        icon="lock"
+        title={t('common.noAccessTitle')}
+        message={t('common.noAccessMessage')}
+      />
+    </Screen>
+  );
+}
+
+function EventUnavailableScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title="">
+      <EmptyState
+        icon="calendar-x"
+        title={t('common.eventGoneTitle')}
+        message={t('common.eventGoneMessage')}
+      />
+    </Screen>
+  );
+}

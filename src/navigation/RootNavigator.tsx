@@ -1,0 +1,43 @@
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import React, { useEffect } from 'react';
+import { navigationTheme } from '../constants/theme';
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { SessionRenewalScreen } from '../screens/auth/SignInScreen';
+import { NewEventScreen } from '../screens/eventSetup/NewEventScreen';
+import { useSessionStore } from '../stores/session';
+import { EventNavigator } from './EventNavigator';
+import { EventTabs } from './EventTabs';
+import type { RootStackParams } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+/** An expired session never interrupts a queue at the door: these screens show a notice instead. */
+const UNINTERRUPTED_ROUTES = ['Scanner', 'WalkIn', 'LeadScanner'];
+
+export function RootNavigator() {
+  const navigation = useNavigationContainerRef();
+  const isExpired = useSessionStore(state => state.isExpired);
+
+  useEffect(() => {
+    if (isExpired && !UNINTERRUPTED_ROUTES.includes(navigation.getCurrentRoute()?.name ?? '')) {
+      navigation.navigate('SignIn');
+    }
+  }, [isExpired, navigation]);
+
+  return (
+    <NavigationContainer ref={navigation} theme={navigationTheme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Events" component={EventTabs} />
+        <Stack.Screen name="Event" component={EventNavigator} />
+        <Stack.Screen name="NewEvent" component={NewEventScreen} />
+        <Stack.Screen name="Account" component={AccountScreen} />
+        <Stack.Screen
+          name="SignIn"
+          component={SessionRenewalScreen}
+          options={{ animation: 'slide_from_bottom' }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

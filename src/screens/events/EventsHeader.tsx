@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Avatar } from '../../components/Avatar';
+import { ConnectionBanner } from '../../components/ConnectionBanner';
+import { SearchField } from '../../components/SearchField';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { useUser } from '../../navigation/UserContext';
+
+const SEARCH_OVERLAP = sizes.control / 2;
+
+interface EventsHeaderProps {
+  query: string;
+  onQueryChange(query: string): void;
+}
+
+export function EventsHeader({ query, onQueryChange }: EventsHeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useUser();
+  const insets = useSafeAreaInsets();
+  return (
+    <>
+      <View style={[styles.band, { paddingTop: insets.top + 8 }]}>
+        <Text variant="headline" role="heading">
+          {t('events.appName')}
+        </Text>
+        <Touchable aria-label={t('events.account')} onPress={() => navigation.navigate('Account')}>
+          <Avatar
+            name={user.displayName}
+            size={sizes.touchTarget}
+            backgroundColor={colors.surface}
+          />
+        </Touchable>
+      </View>
+      <View style={styles.search}>
+        <SearchField placeholder={t('events.search')} value={query} onChangeText={onQueryChange} />
+        <ConnectionBanner />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: SEARCH_OVERLAP + 14,
+    borderBottomLeftRadius: radii.dialog,
+    borderBottomRightRadius: radii.dialog,
+    backgroundColor: colors.accent,
+  },
+  search: {
+    gap: spacing.grid,
+    marginTop: -SEARCH_OVERLAP,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: 8,
+  },
+});
