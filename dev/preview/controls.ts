@@ -1,0 +1,41 @@
+import { httpClient } from '../../src/api/client';
+import { queryClient } from '../../src/api/queryClient';
+import type { Event } from '../../src/api/types';
+import { startSession, useSessionStore } from '../../src/stores/session';
+import { previewAdapters } from '../adapters';
+import { renderQrImage } from '../adapters/qrImage';
+import { deviceLog, useCameraScene, useDeviceSettings } from './deviceState';
+
+/** What the panel and the end-to-end tests can do to the simulated phone. */
+export const previewControls = {
+  deviceLog,
+  settings: useDeviceSettings,
+  cameraScene: useCameraScene,
+
+  isReady: () => useSessionStore.getState().isRestored,
+
+  listEvents: () => queryClient.getQueryData<Event[]>(['events']) ?? [],
+
+  async signIn(email: string, displayName?: string): Promise<void> {
+    const { deviceId } = useSessionStore.getState();
+    const { data } = await httpClient.post('/dev/logins', { email, displayName, deviceId });
+    await startSession(previewAdapters.keychain, data);
+  },
+
+  /** Holds an image in front of the camera, or removes it for null. */
+  showImage(imageUrl: string | null): void {
+    useCameraScene.setState({ imageUrl });
+  },
+
+  async showQrCode(payload: string): Promise<void> {
+    previewControls.showImage(await renderQrImage(payload));
+  },
+};
+
+export type PreviewControls = typeof previewControls;
+
+declare global {
+  interface Window {
+    preview: PreviewControls;
+  }
+}

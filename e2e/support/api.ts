@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+import { E2E_STACK } from '../../dev/stack';
+import type { HttpMethod, PathWith, RequestOf, ResponseOf } from '../../src/api/routeTypes';
+import type { Attendee, Event, Schemas } from '../../src/api/types';
+
+export const API_URL = `http://localhost:${E2E_STACK.ports.api}`;
+export const HOUR_MS = 3_600_000;
+
+/** The events of the seed. Tests that change data create their own. */
+export const SEED = {
+  organizerEmail: 'maya@example.org',
+  staffEmail: 'priya@example.org',
+  sponsorRepEmail: 'leo@example.org',
+  liveEventId: 'a41c9e70-0000-4000-8000-000000000001',
+  liveEventName: 'Product Summit',
+  virtualEventName: 'Design Systems Clinic',
+  draftEventName: 'Spring Gala',
+  endedEventName: 'Founders Forum',
+};
+
+export function generateEmail(prefix = 'guest'): string {
+  return `${prefix}-${randomUUID().slice(0, 8)}@example.org`;
+}
+
+export interface SamplePass {
+  name: string;
+  state: string;
+  payload: string;
+  portalUrl: string;
+}
+
+/** Returns an attendee's QR payload and personal link through the dev-only route. */
+export async function getPass(attendee: { id: string }): Promise<SamplePass> {
+  const [pass] = await (await fetch(`${API_URL}/dev/passes?attendeeId=${attendee.id}`)).json();
+  return pass;
+}
+
+/** A signed-in API client that arranges the data of a test. */
+export class Account {
+  private constructor(
+    readonly email: string,
+    readonly displayName: string,
+    private readonly token: string,
+  ) {}
+
+  static async create(
+    displayName = 'Maya Okonkwo',
+    email = generateEmail('organizer'),
+  ): Promise<Account> {
+    const response = await fetch(`${API_URL}/dev/logins`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify({ email, displayName, deviceId: randomUUID() }),
+    });
+    return new Account(email, displayName, (await response.json()).token);
+  }
+
+  async call<Method extends HttpMethod, Path extends PathWith<Method>>(
+    method: Method,
+    pathTemplate: Path,
+    request: RequestOf<Method, Path>,
+  ): Promise<ResponseOf<Method, Path>> {
+    const { path, query, body } = request as Record<string, Record<string, string> | undefined>;
+    const url = pathTemplate.replace(/{(\w+)}/g, (_, name) => path?.[name] ?? '');
+    const response = await fetch(`${API_URL}${url}?${new URLSearchParams(query)}`, {
+      method: method.toUpperCase(),
+      headers: { Authorization: `Bearer ${this.token}`, 'Content-Type': 'application/json' },
+      body: JSON.stringify(body),
+    });
+    const text = await response.text();
+    if (!response.ok) {
+      throw new Error(`${method} ${url} returned ${response.status}: ${text}`);
+    }
+    return JSON.parse(text || 'null');
+  }
+
+  createDraft(fields: Partial<Schemas['EventInputRequest']> = {}): Promise<Event> {
+    const body: Schemas['EventInputRequest'] = {
+      name: 'Harbour Meetup',
+      format: 'in_person',
+      startsAt: new Date(Date.now() - HOUR_MS).toISOString(),
+      endsAt: new Date(Date.now() + 3 * HOUR_MS).toISOString(),
+      timeZone: 'Europe/Lisbon',
+      countryCode: 'PT',
+      venueName: 'Harbour Hall',
+      virtualUrl: 'https://stream.example.org/secret-room',
+      ...fields,
+    };
+    return this.call('post', '/events', { body });
+  }
+
+  /** Creates a published event, which is live unless `fields` moves it. */
+  async createEvent(fields: Partial<Schemas['EventInputRequest']> = {}): Promise<Event> {
+    const { id } = await this.createDraft(fields);
+    return this.call('post', '/events/{eventId}/publish', { path: { eventId: id } });
+  }
+
+  addAttendee(
+    event: Event,
+    fields: Partial<Schemas['NewAttendeeRequest']> = {},
+  ): Promise<Attendee> {
+    const body = { firstName: 'Amara', lastName: 'Okafor', email: generateEmail(), ...fields };
+    return this.call('post', '/events/{eventId}/attendees', { path: { eventId: event.id }, body });
+  }
+
+  async listAttendees(event: Event): Promise<Attendee[]> {
+    const path = { eventId: event.id };
+    return (await this.call('get', '/events/{eventId}/attendees', { path })).results;
+  }
+}
