@@ -1,4 +1,4 @@
-"""Times as attendees read them in pages, emails and PDFs."""
+"""Times and venues as attendees read them in pages, emails and PDFs."""
 
 from datetime import datetime
 
@@ -17,6 +17,10 @@ def format_zone_name(time_zone: str) -> str:
     if "/" not in time_zone:
         return time_zone
     return f"{time_zone.rsplit('/', 1)[1].replace('_', ' ')} time"
+
+
+def format_venue(event: Event) -> str:
+    return ", ".join(filter(None, [event.venue_name, event.venue_address]))
 
 
 def _format_day_and_time(instant: datetime) -> str:

@@ -2,6 +2,7 @@
 {% load portal %}
 
 {% block content %}
+  {% render_sections sections "notice" %}
   <article class="ticket">
     {% render_cover event %}
     <div class="ticket-body">
@@ -12,4 +13,9 @@
       <p class="secondary">{{ attendee.ticket_type.name }}</p>
     </div>
   </article>
+  {% render_sections sections "actions" %}
+  <nav class="link-list" aria-label="More about your ticket">
+    {% for link in links %}{% include "portal/_link_row.html" with icon=link.icon label=link.label url=link.url %}{% endfor %}
+  </nav>
+  {% render_sections sections "details" %}
 {% endblock %}
