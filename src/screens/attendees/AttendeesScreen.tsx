@@ -1,0 +1,69 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState, OfflineState } from '../../components/ErrorState';
+import { Screen } from '../../components/Screen';
+import { SkeletonCards, SkeletonRows } from '../../components/Skeleton';
+import { radii, sizes } from '../../constants/theme';
+import { useEvent } from '../../navigation/EventContext';
+import type { EventScreenProps } from '../../navigation/types';
+import { useIsOnline } from '../../stores/network';
+import { useAttendeeSnapshot, useIsListComplete } from '../../sync/hooks';
+import { useSyncEngine } from '../../sync/SyncEngineContext';
+import { AttendeeActions } from './AttendeeActions';
+import { FILTER_PRESETS } from './attendeeFilter';
+import { AttendeeList } from './AttendeeList';
+
+export function AttendeesScreen({ route }: EventScreenProps<'Attendees'>) {
+  const { t } = useTranslation();
+  const engine = useSyncEngine();
+  const isListComplete = useIsListComplete();
+  const hasAttendees = useAttendeeSnapshot().attendees.some(({ deletedAt }) => deletedAt === null);
+  const isEmpty = isListComplete && !hasAttendees;
+  const preset = route.params?.filter ?? 'all';
+  return (
+    <Screen
+      title={t('attendees.title')}
+      footer={!isEmpty && <AttendeeActions />}
+      isScrollable={!hasAttendees}
+      onRefresh={() => engine.syncNow()}
+    >
+      {hasAttendees && <AttendeeList key={preset} initialFilter={FILTER_PRESETS[preset]} />}
+      {isEmpty && <NoAttendees />}
+      {!hasAttendees && !isListComplete && <FirstDownload />}
+    </Screen>
+  );
+}
+
+function NoAttendees() {
+  const { t } = useTranslation();
+  const isOwner = useEvent().role === 'owner';
+  return (
+    <EmptyState
+      icon="users"
+      title={t('attendees.emptyTitle')}
+      message={t(isOwner ? 'attendees.emptyMessage' : 'attendees.emptyStaffMessage')}
+    >
+      <AttendeeActions />
+    </EmptyState>
+  );
+}
+
+function FirstDownload() {
+  const engine = useSyncEngine();
+  const isOnline = useIsOnline();
+  const error = useStore(engine.status, status => (status.isSyncing ? null : status.lastError));
+  if (!isOnline) {
+    return <OfflineState />;
+  }
+  if (error) {
+    return <ErrorState error={error} onRetry={() => engine.syncNow()} />;
+  }
+  return (
+    <>
+      <SkeletonCards heights={[sizes.control]} radius={radii.dialog} />
+      <SkeletonRows count={8} />
+    </>
+  );
+}
