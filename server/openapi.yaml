@@ -583,6 +583,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /payments/settings:
+    get:
+      operationId: paymentsSettingsRetrieve
+      tags:
+      - payments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentSettings'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sync:
     post:
       operationId: syncCreate
@@ -1405,6 +1425,14 @@ components:
           items:
             $ref: '#/components/schemas/TicketTypeInputRequest'
           maxItems: 30
+    PaymentSettings:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        isProviderConfigured:
+          type: boolean
+      required:
+      - isProviderConfigured
     ProfileRequest:
       type: object
       description: Base of the serializers that have no model.

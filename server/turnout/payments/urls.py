@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from turnout.payments import views
+
+urlpatterns = [path("payments/settings", views.PaymentSettingsView.as_view())]
