@@ -10,21 +10,37 @@ export interface SyncTransport {
 
 const FEED_TIMEOUT_MS = 60_000;
 
-/** `isOwnSession` keeps an upload in progress from continuing under another user's token. */
+/**
+ * A sync can outlast its user's session. `isOwnSession` keeps its requests from going out under
+ * the next user's token, and its late responses from refilling a cache that sign-out has deleted.
+ */
 export function createSyncTransport(deviceId: string, isOwnSession: () => boolean): SyncTransport {
+  function requireOwnSession(): void {
+    if (!isOwnSession()) {
+      const message = 'The user of this sync engine is not signed in.';
+      throw new ApiError({ code: 'not_authenticated', message, details: {} }, 401);
+    }
+  }
+
+  async function callInOwnSession<Body>(sendRequest: () => Promise<Body>): Promise<Body> {
+    requireOwnSession();
+    const body = await sendRequest();
+    requireOwnSession();
+    return body;
+  }
+
   return {
-    sendOperations: async (operations, timeoutMs) => {
-      if (!isOwnSession()) {
-        const message = 'The author of the operations is not signed in.';
-        throw new ApiError({ code: 'not_authenticated', message, details: {} }, 401);
-      }
-      return callApi('post', '/sync', { body: { deviceId, operations }, timeoutMs });
-    },
+    sendOperations: (operations, timeoutMs) =>
+      callInOwnSession(() =>
+        callApi('post', '/sync', { body: { deviceId, operations }, timeoutMs }),
+      ),
     fetchFeedPage: (eventId, cursor) =>
-      callApi('get', '/events/{eventId}/attendees', {
-        path: { eventId },
-        query: { cursor },
-        timeoutMs: FEED_TIMEOUT_MS,
-      }),
+      callInOwnSession(() =>
+        callApi('get', '/events/{eventId}/attendees', {
+          path: { eventId },
+          query: { cursor },
+          timeoutMs: FEED_TIMEOUT_MS,
+        }),
+      ),
   };
 }

@@ -1,5 +1,5 @@
 import type { Attendee, CheckIn, Schemas, User } from '../api/types';
-import { isCancelled, listAdmissions } from './attendees';
+import { hasAttended, isCancelled } from './attendees';
 import { isUndecided, type PendingOp, type ScanOperation } from './operations';
 
 export interface AttendeeIndex {
@@ -62,8 +62,7 @@ export function projectOperations(
       }
       case 'update_attendee': {
         const attendee = byId.get(operation.payload.attendeeId);
-        const paymentStatus = operation.paymentStatus ?? attendee?.paymentStatus ?? 'none';
-        return attendee && { ...attendee, ...operation.payload.changes, paymentStatus };
+        return attendee && applyChanges(attendee, operation.payload.changes, operation);
       }
       default:
         return undefined;
@@ -112,6 +111,15 @@ function buildAttendee(
   };
 }
 
+function applyChanges(
+  attendee: Attendee,
+  changes: Schemas['AttendeeChangesRequest'],
+  { paymentStatus = attendee.paymentStatus }: PendingOp,
+): Attendee {
+  const updated = { ...attendee, ...changes, paymentStatus };
+  return { ...updated, email: updated.email?.toLowerCase() ?? null };
+}
+
 function buildCheckIn({ id, payload }: ScanOperation, { user, deviceId }: Author): CheckIn {
   const refusedResult = payload.reason === 'already_checked_in' ? 'duplicate' : 'rejected';
   return {
@@ -130,7 +138,12 @@ function buildCheckIn({ id, payload }: ScanOperation, { user, deviceId }: Author
 }
 
 function addCheckIn(attendee: Attendee, checkIn: CheckIn): Attendee {
-  const checkIns = [...attendee.checkIns.filter(({ id }) => id !== checkIn.id), checkIn];
+  const stored = attendee.checkIns.find(({ id }) => id === checkIn.id);
+  // After a lost response the row already has this decision, with any conflict, flag or undo.
+  if (stored?.admitted === checkIn.admitted) {
+    return attendee;
+  }
+  const checkIns = [...attendee.checkIns.filter(item => item !== stored), checkIn];
   const takesSeat = checkIn.admitted && attendee.status === 'invited' && !isCancelled(attendee);
   return takesSeat
     ? { ...attendee, checkIns, status: 'registered', seatTakenAt: checkIn.scannedAt }
@@ -150,7 +163,7 @@ function undoCheckIns(
   );
   const updated = { ...attendee, checkIns };
   const tookSeat = checkIns.some(({ scannedAt }) => scannedAt === attendee.seatTakenAt);
-  const releasesSeat = tookSeat && attendee.source !== 'walk_in' && !listAdmissions(updated).length;
+  const releasesSeat = tookSeat && attendee.source !== 'walk_in' && !hasAttended(updated);
   return releasesSeat ? { ...updated, status: 'invited', seatTakenAt: null } : updated;
 }
 

@@ -45,7 +45,15 @@ export class LocalState {
 
   async load(): Promise<void> {
     await Promise.all([this.queue.load(), this.clock.load()]);
-    // The app stopped before these scans showed a card, so nobody was admitted on them.
+    await this.refuseInterruptedScans();
+    this.publishChanges([]);
+  }
+
+  /**
+   * Sets `admitted` to false on each undecided scan. Call it while no decision is in progress:
+   * the app stopped or a write failed before those scans showed a card, so nobody was admitted.
+   */
+  async refuseInterruptedScans(): Promise<void> {
     const interruptedScans = this.queue
       .listOperations()
       .filter(isScanOperation)
@@ -55,7 +63,6 @@ export class LocalState {
         scan => ({ ...scan, payload: { ...scan.payload, admitted: false } }) as PendingOp,
       ),
     );
-    this.publishChanges([]);
   }
 
   loadCache(eventId: string): Promise<AttendeeCache> {

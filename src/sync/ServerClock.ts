@@ -22,10 +22,15 @@ export class ServerClock {
     return new Date(this.getTime()).toISOString();
   }
 
-  /** `serverTime` comes from a response that has just arrived. */
-  async measureOffset(serverTime: string): Promise<void> {
+  /**
+   * `serverTime` comes from a response that has just arrived, and `sentAt` is the phone's time of
+   * the request. The server read its clock between the two, so a slow response proves no drift.
+   */
+  async measureOffset(serverTime: string, sentAt: number): Promise<void> {
     const offsetMs = Date.parse(serverTime) - Date.now();
-    if (Math.abs(offsetMs - this.offsetMs) >= MIN_OFFSET_CHANGE_MS) {
+    const maxOffsetMs = Date.parse(serverTime) - sentAt;
+    const driftMs = Math.max(offsetMs - this.offsetMs, this.offsetMs - maxOffsetMs);
+    if (driftMs >= MIN_OFFSET_CHANGE_MS) {
       this.offsetMs = offsetMs;
       await this.storage.setItem(CLOCK_OFFSET_KEY, JSON.stringify(offsetMs));
     }

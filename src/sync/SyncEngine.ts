@@ -18,6 +18,8 @@ export interface SyncStatus {
   isSyncing: boolean;
   /** The error that ended the last sync, or null if it succeeded. */
   lastError: unknown;
+  /** When the queue was last uploaded since the app started. */
+  uploadedAt: string | null;
 }
 
 export interface SyncEngineOptions extends Author {
@@ -37,6 +39,7 @@ export class SyncEngine {
     isServerReachable: true,
     isSyncing: false,
     lastError: null,
+    uploadedAt: null,
   }));
 
   private readonly feedReader: FeedReader;
@@ -136,9 +139,10 @@ export class SyncEngine {
     }
     this.status.setState({ isSyncing: true });
     try {
+      await this.decisionMutex.runExclusive(() => this.state.refuseInterruptedScans());
       await this.uploader.uploadDueOperations();
       await this.uploader.sendOperations([]);
-      this.status.setState({ isServerReachable: true });
+      this.status.setState({ isServerReachable: true, uploadedAt: this.state.clock.getIsoTime() });
       await this.pullOpenEvent();
       this.failureCount = 0;
       this.status.setState({ isSyncing: false, lastError: null });

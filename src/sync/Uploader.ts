@@ -34,13 +34,14 @@ export class Uploader {
     operations: readonly PendingOp[],
     timeoutMs?: number,
   ): Promise<OperationResult[]> {
+    const sentAt = Date.now();
     const { results, serverTime } = await this.transport.sendOperations(
       operations.map(
         ({ id, type, eventId, payload }) => ({ id, type, eventId, payload }) as Operation,
       ),
       timeoutMs,
     );
-    await this.state.clock.measureOffset(serverTime);
+    await this.state.clock.measureOffset(serverTime, sentAt);
     return results;
   }
 

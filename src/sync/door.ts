@@ -28,6 +28,7 @@ export function checkInPass(
   passCode: string,
 ): Promise<ScanDecision> {
   return engine.decisionMutex.runExclusive(async () => {
+    await engine.state.refuseInterruptedScans();
     const scannedAt = engine.state.clock.getTime();
     const scan = engine.state.buildPendingOp({
       id: generateUuid(),
@@ -53,6 +54,7 @@ export function checkInWalkIn(
   fields: NewAttendeeFields,
 ): Promise<ScanDecision> {
   return engine.decisionMutex.runExclusive(async () => {
+    await engine.state.refuseInterruptedScans();
     requireUnusedEmail(await engine.state.getSnapshot(event.id), fields.email);
     const scannedAt = engine.state.clock.getTime();
     const passCode = generatePassCode();
