@@ -165,7 +165,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PatchedEventInputRequest'
+              $ref: '#/components/schemas/PatchedEventChangesRequest'
       security:
       - tokenAuth: []
       responses:
@@ -215,6 +215,33 @@ paths:
         Base of every view under /events/<event_id>. It resolves the caller's membership.
 
         `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: eventsArchiveDestroy
+      description: Take the event out of the archive.
       parameters:
       - in: path
         name: eventId
@@ -492,6 +519,171 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /events/{eventId}/erase:
+    post:
+      operationId: eventsEraseCreate
+      description: Delete an archived event's personal data for good, and remove its
+        team.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/members:
+    get:
+      operationId: eventsMembersList
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: eventsMembersCreate
+      description: Add a member by email address and send the invitation.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemberInvitationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/members/{membershipId}:
+    put:
+      operationId: eventsMembersUpdate
+      description: Change the member's role.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: membershipId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemberRoleRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: eventsMembersDestroy
+      description: Remove the member. Scans that their phone decided before now are
+        still accepted.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: membershipId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /events/{eventId}/publish:
     post:
       operationId: eventsPublishCreate
@@ -532,6 +724,48 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /holidays:
+    get:
+      operationId: holidaysList
+      description: Return a country's nationwide public holidays in a range of days.
+      parameters:
+      - in: query
+        name: countryCode
+        schema:
+          type: string
+          pattern: ^[A-Z]{2}$
+        required: true
+      - in: query
+        name: firstDay
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: lastDay
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - holidays
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Holiday'
+          description: ''
         default:
           description: Error
           content:
@@ -583,6 +817,23 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+    delete:
+      operationId: meDestroy
+      description: Delete the account, and each event of it that no other organizer
+        can take over.
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /payments/settings:
     get:
       operationId: paymentsSettingsRetrieve
@@ -596,6 +847,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaymentSettings'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /setup-options:
+    get:
+      operationId: setupOptionsRetrieve
+      tags:
+      - setup-options
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SetupOptions'
           description: ''
         default:
           description: Error
@@ -948,6 +1219,22 @@ components:
       required:
       - attendee
       - registeredAt
+    CurrencyOption:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        code:
+          type: string
+        name:
+          type: string
+        countryCodes:
+          type: array
+          items:
+            type: string
+      required:
+      - code
+      - countryCodes
+      - name
     Event:
       type: object
       description: Base of the serializers that have no model.
@@ -1024,6 +1311,10 @@ components:
           type: boolean
         crmSyncEnabled:
           type: boolean
+        erasedAt:
+          type: string
+          format: date-time
+          nullable: true
         updatedAt:
           type: string
           format: date-time
@@ -1054,6 +1345,7 @@ components:
       - crmSyncEnabled
       - description
       - endsAt
+      - erasedAt
       - format
       - id
       - name
@@ -1204,6 +1496,108 @@ components:
       - cursor
       - hasMore
       - results
+    Holiday:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        date:
+          type: string
+          format: date
+        name:
+          type: string
+      required:
+      - date
+      - name
+    Member:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of the membership.
+        userId:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+        displayName:
+          type: string
+          description: Empty until the first sign-in.
+        role:
+          enum:
+          - owner
+          - staff
+          - sponsor_rep
+          type: string
+          x-spec-enum-id: 045e77e9eed761c3
+        sponsorId:
+          type: string
+          format: uuid
+          nullable: true
+        sponsorName:
+          type: string
+          nullable: true
+        deviceSyncTimes:
+          type: array
+          items:
+            type: string
+            format: date-time
+          readOnly: true
+          description: The last sync of each phone that has synced since the invitation,
+            latest first.
+      required:
+      - deviceSyncTimes
+      - displayName
+      - email
+      - id
+      - role
+      - sponsorId
+      - sponsorName
+      - userId
+    MemberInvitationRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        role:
+          enum:
+          - owner
+          - staff
+          - sponsor_rep
+          type: string
+          x-spec-enum-id: 045e77e9eed761c3
+        sponsorId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Required for a sponsor rep.
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+      - role
+    MemberRoleRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        role:
+          enum:
+          - owner
+          - staff
+          - sponsor_rep
+          type: string
+          x-spec-enum-id: 045e77e9eed761c3
+        sponsorId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Required for a sponsor rep.
+      required:
+      - role
     NewAttendeeRequest:
       type: object
       description: Base of the serializers that have no model.
@@ -1338,7 +1732,7 @@ components:
         ticketTypeId:
           type: string
           format: uuid
-    PatchedEventInputRequest:
+    PatchedEventChangesRequest:
       type: object
       description: Base of the serializers that have no model.
       properties:
@@ -1425,6 +1819,14 @@ components:
           items:
             $ref: '#/components/schemas/TicketTypeInputRequest'
           maxItems: 30
+        ticketMoves:
+          type: array
+          items:
+            $ref: '#/components/schemas/TicketMoveRequest'
+          maxItems: 30
+        notifyAttendees:
+          type: boolean
+          description: Tell attendees when the time or the venue changes.
     PaymentSettings:
       type: object
       description: Base of the serializers that have no model.
@@ -1487,6 +1889,21 @@ components:
       - id
       - passCode
       - ticketTypeId
+    SetupOptions:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        timeZones:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeZoneOption'
+        currencies:
+          type: array
+          items:
+            $ref: '#/components/schemas/CurrencyOption'
+      required:
+      - currencies
+      - timeZones
     SignInRequest:
       type: object
       description: Base of the serializers that have no model.
@@ -1529,6 +1946,21 @@ components:
       required:
       - results
       - serverTime
+    TicketMoveRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        fromId:
+          type: string
+          format: uuid
+          description: A ticket type that is deleted or changes its mode.
+        toId:
+          type: string
+          format: uuid
+          description: The id of an item of ticketTypes.
+      required:
+      - fromId
+      - toId
     TicketType:
       type: object
       description: Base of the serializers that have no model.
@@ -1568,6 +2000,7 @@ components:
         id:
           type: string
           format: uuid
+          description: An unknown id creates a ticket type, which gets a new id.
         name:
           type: string
           minLength: 1
@@ -1592,6 +2025,33 @@ components:
           minimum: 0
           nullable: true
       required:
+      - name
+    TimeZoneOption:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        name:
+          type: string
+          description: The IANA name, as in Asia/Kolkata.
+        countryCode:
+          type: string
+          nullable: true
+        countryName:
+          type: string
+          nullable: true
+        genericName:
+          type: string
+          description: As in Pacific Time.
+        aliases:
+          type: array
+          items:
+            type: string
+          description: Legacy IANA names.
+      required:
+      - aliases
+      - countryCode
+      - countryName
+      - genericName
       - name
     UndoCheckInOperationRequest:
       type: object

@@ -55,6 +55,7 @@ export function buildEvent(fields: Partial<Event> = {}): Event {
     registrationEnabled: false,
     signageEnabled: false,
     crmSyncEnabled: false,
+    erasedAt: null,
     updatedAt: getIsoTime(),
     ticketTypes: [buildTicketType()],
     role: 'owner',

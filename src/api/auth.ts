@@ -1,3 +1,4 @@
+import { FILE_TRANSFER_TIMEOUT_MS } from '../constants/timing';
 import { callApi } from './client';
 import type { Schemas, User } from './types';
 
@@ -17,4 +18,8 @@ export async function revokeToken(): Promise<void> {
 
 export function updateProfile(body: Schemas['ProfileRequest']): Promise<User> {
   return callApi('put', '/me', { body });
+}
+
+export async function deleteAccount(): Promise<void> {
+  await callApi('delete', '/me', { timeoutMs: FILE_TRANSFER_TIMEOUT_MS });
 }

@@ -6,4 +6,5 @@ ROUTES = {
     "POST /auth/sign-out": SIGNED_IN,
     "GET /me": SIGNED_IN,
     "PUT /me": SIGNED_IN,
+    "DELETE /me": SIGNED_IN,
 }

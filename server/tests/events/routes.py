@@ -8,4 +8,8 @@ ROUTES = {
     "DELETE /events/{event_id}": OWNER_ONLY,
     "POST /events/{event_id}/publish": OWNER_ONLY,
     "POST /events/{event_id}/archive": OWNER_ONLY,
+    "DELETE /events/{event_id}/archive": OWNER_ONLY,
+    "POST /events/{event_id}/erase": OWNER_ONLY,
+    "GET /setup-options": SIGNED_IN,
+    "GET /holidays": SIGNED_IN,
 }

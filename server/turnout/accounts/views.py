@@ -5,6 +5,7 @@ from rest_framework.views import APIView
 
 from turnout.accounts import services
 from turnout.accounts.authentication import get_device_token, get_user
+from turnout.accounts.deletion import delete_account
 from turnout.accounts.serializers import (
     AuthSessionSerializer,
     ProfileSerializer,
@@ -51,3 +52,9 @@ class ProfileView(APIView):
         return Response(
             UserSerializer(services.update_profile(user=get_user(request), **body)).data
         )
+
+    @extend_schema(responses={204: None})
+    def delete(self, request: Request) -> Response:
+        """Delete the account, and each event of it that no other organizer can take over."""
+        delete_account(user=get_user(request))
+        return Response(status=204)

@@ -10,7 +10,7 @@ from uuid import UUID
 
 from django.db import connection, transaction
 
-from turnout.core.errors import NotFoundError
+from turnout.core.errors import ConflictError, NotFoundError
 from turnout.realtime.emitter import emit_on_commit
 from turnout.realtime.rooms import get_team_room
 
@@ -26,16 +26,22 @@ def lock_event(event_id: UUID) -> Iterator[None]:
 
 
 def advance_revision(event_id: UUID) -> int:
-    """Return the next revision and announce it to the team on commit. Requires `lock_event`."""
+    """Return the next revision and announce it to the team on commit. Requires `lock_event`.
+
+    Every attendee write comes through here, so this is where an erased event refuses new data.
+    """
     # The ORM has no UPDATE ... RETURNING, and a second query would lengthen every scan.
     with connection.cursor() as cursor:
         cursor.execute(
-            "UPDATE events_eventrevision SET value = value + 1 WHERE event_id = %s RETURNING value",
+            "UPDATE events_eventrevision SET value = value + 1 FROM events_event"
+            " WHERE event_id = %s AND id = event_id RETURNING value, erased_at",
             [event_id],
         )
         row = cursor.fetchone()
     if row is None:
         raise NotFoundError("event_not_found", f"Event {event_id} was deleted.")
+    if row[1] is not None:
+        raise ConflictError("event_erased", f"The personal data of event {event_id} was erased.")
     revision: int = row[0]
     emit_on_commit(
         name="counts",

@@ -9,6 +9,7 @@ from turnout.accounts.models import User
 from turnout.core.models import UUIDModel
 
 CLOSING_DELAY = timedelta(hours=6)
+DEFAULT_CURRENCY = "USD"
 
 
 class EventFormat(models.TextChoices):
@@ -75,7 +76,10 @@ class Event(UUIDModel):
     # The SEQUENCE of the calendar file. It rises when a field that the file contains changes.
     calendar_sequence = models.PositiveIntegerField(default=0)
     published_at = models.DateTimeField(null=True)
+    # Whether check-in had opened under a schedule that was replaced since.
+    was_live_before_edit = models.BooleanField(default=False)
     archived_at = models.DateTimeField(null=True)
+    erased_at = models.DateTimeField(null=True)
     created_at = models.DateTimeField(default=timezone.now)
     updated_at = models.DateTimeField(auto_now=True)
 
@@ -104,6 +108,11 @@ class Event(UUIDModel):
     def status(self) -> EventStatus:
         return self.get_status_at(timezone.now())
 
+    @property
+    def has_been_live(self) -> bool:
+        is_opened = self.published_at is not None and timezone.now() >= self.opens_at
+        return is_opened or self.was_live_before_edit
+
     def get_status_at(self, instant: datetime) -> EventStatus:
         if self.archived_at and instant >= self.archived_at:
             return EventStatus.ARCHIVED
@@ -127,7 +136,8 @@ class TicketType(UUIDModel):
     attendance_mode = models.CharField(max_length=16, choices=AttendanceMode)
     # Minor units of `currency`, which has 0, 2 or 3 decimals.
     price_cents = models.PositiveIntegerField(default=0)
-    currency = models.CharField(max_length=3, default="USD")
+    # The same for all ticket types of an event.
+    currency = models.CharField(max_length=3, default=DEFAULT_CURRENCY)
     quota = models.PositiveIntegerField(null=True)
     position = models.PositiveSmallIntegerField(default=0)
 

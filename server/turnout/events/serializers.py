@@ -22,12 +22,16 @@ MAX_SEAT_COUNT = 1_000_000
 MAX_PRICE_CENTS = 2_000_000_000
 MAX_TICKET_TYPE_COUNT = 30
 MAX_CHECK_IN_OPENS_MIN = 7 * 24 * 60
+# Files of the zone database that a phone's Intl rejects.
+NON_LOCATION_ZONE_NAMES = {"Factory", "localtime"}
 
 get_time_zone_names = cache(available_timezones)
 
 
 class TicketTypeInputSerializer(Serializer):
-    id = serializers.UUIDField(required=False)
+    id = serializers.UUIDField(
+        required=False, help_text="An unknown id creates a ticket type, which gets a new id."
+    )
     name = LineField(max_length=60)
     attendance_mode = serializers.ChoiceField(AttendanceMode.choices, required=False)
     price_cents = serializers.IntegerField(min_value=0, max_value=MAX_PRICE_CENTS, required=False)
@@ -84,8 +88,14 @@ class EventInputSerializer(Serializer):
         child=TicketTypeInputSerializer(), max_length=MAX_TICKET_TYPE_COUNT, required=False
     )
 
+    def validate_ticket_types(self, ticket_types: list[dict[str, Any]]) -> list[dict[str, Any]]:
+        ids = [ticket_type["id"] for ticket_type in ticket_types if "id" in ticket_type]
+        if len(ids) != len(set(ids)):
+            raise serializers.ValidationError("Each id may occur only once.")
+        return ticket_types
+
     def validate_time_zone(self, time_zone: str) -> str:
-        if time_zone not in get_time_zone_names():
+        if time_zone not in get_time_zone_names() - NON_LOCATION_ZONE_NAMES:
             raise serializers.ValidationError(f"{time_zone} is not an IANA time zone.")
         return time_zone
 
@@ -93,6 +103,25 @@ class EventInputSerializer(Serializer):
         if country_code and country_code not in phonenumbers.SUPPORTED_REGIONS:
             raise serializers.ValidationError(f"{country_code} is not a supported country code.")
         return country_code
+
+
+class TicketMoveSerializer(Serializer):
+    from_id = serializers.UUIDField(help_text="A ticket type that is deleted or changes its mode.")
+    to_id = serializers.UUIDField(help_text="The id of an item of ticketTypes.")
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if attrs.keys() != self.fields.keys():
+            raise serializers.ValidationError("fromId and toId are required.", code="required")
+        return attrs
+
+
+class EventChangesSerializer(EventInputSerializer):
+    ticket_moves = serializers.ListField(
+        child=TicketMoveSerializer(), max_length=MAX_TICKET_TYPE_COUNT, required=False
+    )
+    notify_attendees = serializers.BooleanField(
+        required=False, help_text="Tell attendees when the time or the venue changes."
+    )
 
 
 class TicketTypeSerializer(Serializer):
@@ -132,6 +161,7 @@ class EventDetailsSerializer(Serializer):
     registration_enabled = serializers.BooleanField()
     signage_enabled = serializers.BooleanField()
     crm_sync_enabled = serializers.BooleanField()
+    erased_at = serializers.DateTimeField(allow_null=True)
     updated_at = serializers.DateTimeField()
     ticket_types = TicketTypeSerializer(many=True)
 

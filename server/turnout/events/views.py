@@ -11,9 +11,11 @@ from turnout.attendees.counts import count_attendees_by_event
 from turnout.core.serializers import validate_body
 from turnout.events import services
 from turnout.events.base_views import EventView
+from turnout.events.erasure import erase_event
 from turnout.events.models import ALL_ROLES, OWNER_ROLES, Membership
 from turnout.events.selectors import get_membership, list_memberships
 from turnout.events.serializers import (
+    EventChangesSerializer,
     EventDeletionSerializer,
     EventInputSerializer,
     EventSerializer,
@@ -53,9 +55,9 @@ class EventDetailView(EventView):
     def get(self, request: Request, event_id: UUID) -> Response:
         return build_event_response(self.membership)
 
-    @extend_schema(request=EventInputSerializer, responses=EventSerializer)
+    @extend_schema(request=EventChangesSerializer, responses=EventSerializer)
     def patch(self, request: Request, event_id: UUID) -> Response:
-        services.update_event(event=self.event, **validate_body(request, EventInputSerializer))
+        services.update_event(event=self.event, **validate_body(request, EventChangesSerializer))
         return build_event_response(self.membership)
 
     @extend_schema(responses={200: EventDeletionSerializer})
@@ -74,9 +76,25 @@ class EventPublishView(EventView):
 
 
 class EventArchiveView(EventView):
-    roles = {"POST": OWNER_ROLES}
+    roles = {"POST": OWNER_ROLES, "DELETE": OWNER_ROLES}
 
     @extend_schema(request=None, responses=EventSerializer)
     def post(self, request: Request, event_id: UUID) -> Response:
         services.archive_event(event=self.event)
+        return build_event_response(self.membership)
+
+    @extend_schema(responses={200: EventSerializer})
+    def delete(self, request: Request, event_id: UUID) -> Response:
+        """Take the event out of the archive."""
+        services.restore_event(event=self.event)
+        return build_event_response(self.membership)
+
+
+class EventErasureView(EventView):
+    roles = {"POST": OWNER_ROLES}
+
+    @extend_schema(request=None, responses=EventSerializer)
+    def post(self, request: Request, event_id: UUID) -> Response:
+        """Delete an archived event's personal data for good, and remove its team."""
+        erase_event(event=self.event)
         return build_event_response(self.membership)

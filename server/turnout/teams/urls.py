@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from turnout.teams import views
+
+urlpatterns = [
+    path("events/<uuid:event_id>/members", views.MemberListView.as_view()),
+    path("events/<uuid:event_id>/members/<uuid:membership_id>", views.MemberDetailView.as_view()),
+]
