@@ -548,6 +548,141 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /events/{eventId}/leads:
+    get:
+      operationId: eventsLeadsRetrieve
+      description: Return the leads of the caller's sponsor, latest first.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeadList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: eventsLeadsCreate
+      description: Return the lead for a scanned badge, creating it on the first scan.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LeadCaptureRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lead'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/leads/{leadId}:
+    put:
+      operationId: eventsLeadsUpdate
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: leadId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LeadNotesRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lead'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/leads/export:
+    get:
+      operationId: eventsLeadsExportRetrieve
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/File'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /events/{eventId}/members:
     get:
       operationId: eventsMembersList
@@ -709,6 +844,174 @@ paths:
               schema:
                 $ref: '#/components/schemas/Event'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/sponsors:
+    get:
+      operationId: eventsSponsorsList
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Sponsor'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: eventsSponsorsCreate
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SponsorInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Sponsor'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/sponsors/{sponsorId}:
+    put:
+      operationId: eventsSponsorsUpdate
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: sponsorId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SponsorInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: eventsSponsorsDestroy
+      description: Delete the sponsor with its leads, and remove its reps from the
+        event.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: sponsorId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/sponsors/{sponsorId}/deliver:
+    post:
+      operationId: eventsSponsorsDeliverCreate
+      description: Queue an email of all the sponsor's leads to its contact address.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: sponsorId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -1054,6 +1357,28 @@ components:
       required:
       - token
       - user
+    CaptureLeadOperationRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - capture_lead
+          type: string
+          x-spec-enum-id: 97c7d4e58e6e5113
+        eventId:
+          type: string
+          format: uuid
+        payload:
+          $ref: '#/components/schemas/LeadCaptureRequest'
+      required:
+      - eventId
+      - id
+      - payload
+      - type
     CheckIn:
       type: object
       description: Base of the serializers that have no model.
@@ -1496,6 +1821,20 @@ components:
       - cursor
       - hasMore
       - results
+    File:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        fileName:
+          type: string
+        mimeType:
+          type: string
+        contentBase64:
+          type: string
+      required:
+      - contentBase64
+      - fileName
+      - mimeType
     Holiday:
       type: object
       description: Base of the serializers that have no model.
@@ -1508,6 +1847,125 @@ components:
       required:
       - date
       - name
+    Lead:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        email:
+          type: string
+          nullable: true
+        phone:
+          type: string
+          nullable: true
+        company:
+          type: string
+          nullable: true
+        passCodePrefix:
+          type: string
+          description: Empty unless a rep scanned the badge.
+        note:
+          type: string
+        rating:
+          type: integer
+          nullable: true
+        capturedAt:
+          type: string
+          format: date-time
+        capturedByName:
+          type: string
+          nullable: true
+        deliveredAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - capturedAt
+      - capturedByName
+      - company
+      - deliveredAt
+      - email
+      - id
+      - name
+      - note
+      - passCodePrefix
+      - phone
+      - rating
+    LeadCaptureRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        note:
+          type: string
+          maxLength: 4000
+        rating:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        passCode:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{22}$
+        capturedAt:
+          type: string
+          format: date-time
+      required:
+      - capturedAt
+      - note
+      - passCode
+      - rating
+    LeadList:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        sponsorName:
+          type: string
+        leads:
+          type: array
+          items:
+            $ref: '#/components/schemas/Lead'
+      required:
+      - leads
+      - sponsorName
+    LeadNotesRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        note:
+          type: string
+          maxLength: 4000
+        rating:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+      required:
+      - note
+      - rating
+    LeadUpdateRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        note:
+          type: string
+          maxLength: 4000
+        rating:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        leadId:
+          type: string
+          format: uuid
+      required:
+      - leadId
+      - note
+      - rating
     Member:
       type: object
       description: Base of the serializers that have no model.
@@ -1647,6 +2105,8 @@ components:
       - $ref: '#/components/schemas/UndoCheckInOperationRequest'
       - $ref: '#/components/schemas/CreateAttendeeOperationRequest'
       - $ref: '#/components/schemas/UpdateAttendeeOperationRequest'
+      - $ref: '#/components/schemas/CaptureLeadOperationRequest'
+      - $ref: '#/components/schemas/UpdateLeadOperationRequest'
     OperationResult:
       type: object
       description: Base of the serializers that have no model.
@@ -1915,6 +2375,58 @@ components:
           maxLength: 254
       required:
       - email
+    Sponsor:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        contactEmail:
+          type: string
+        leadCount:
+          type: integer
+        undeliveredCount:
+          type: integer
+        deliveryStatus:
+          enum:
+          - sending
+          - sent
+          - failed
+          - null
+          type: string
+          x-spec-enum-id: a6cbe6a98c1b82ae
+          nullable: true
+        deliveredAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - contactEmail
+      - deliveredAt
+      - deliveryStatus
+      - id
+      - leadCount
+      - name
+      - undeliveredCount
+    SponsorInputRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        contactEmail:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - contactEmail
+      - name
     SyncRequest:
       type: object
       description: Base of the serializers that have no model.
@@ -2122,6 +2634,28 @@ components:
       required:
       - attendeeId
       - changes
+    UpdateLeadOperationRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - update_lead
+          type: string
+          x-spec-enum-id: 354b02aa40c05f88
+        eventId:
+          type: string
+          format: uuid
+        payload:
+          $ref: '#/components/schemas/LeadUpdateRequest'
+      required:
+      - eventId
+      - id
+      - payload
+      - type
     User:
       type: object
       description: Base of the serializers that have no model.

@@ -6,6 +6,7 @@ from turnout.checkins.models import CheckIn
 from turnout.checkins.services import Scan, record_check_ins, undo_check_ins
 from turnout.checkins.walk_ins import record_walk_in
 from turnout.events.locking import lock_event
+from turnout.sponsors.operations import LEAD_OPERATION_TYPES
 from turnout.sync import payloads
 from turnout.sync.operations import (
     Applied,
@@ -86,4 +87,5 @@ OPERATION_TYPES = {
         payload_serializer=payloads.UpdateAttendeePayloadSerializer,
         apply=apply_each(apply_attendee_update),
     ),
+    **LEAD_OPERATION_TYPES,
 }
