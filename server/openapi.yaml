@@ -519,6 +519,215 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /events/{eventId}/certificate:
+    patch:
+      operationId: eventsCertificatePartialUpdate
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCertificateSettingsRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventContent'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/certificate/sample:
+    get:
+      operationId: eventsCertificateSampleRetrieve
+      description: Return a link to the certificate as a PDF, with a sample name.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CertificateSample'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/content:
+    get:
+      operationId: eventsContentRetrieve
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventContent'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: eventsContentCreate
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewContentItemRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventContent'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/content/{itemId}:
+    patch:
+      operationId: eventsContentPartialUpdate
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: itemId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedContentItemChangesRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventContent'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: eventsContentDestroy
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: itemId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventContent'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /events/{eventId}/erase:
     post:
       operationId: eventsEraseCreate
@@ -1018,6 +1227,184 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /events/{eventId}/survey:
+    get:
+      operationId: eventsSurveyRetrieve
+      description: Return the organizer's own questions, which follow the NPS question.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Survey'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/survey/order:
+    put:
+      operationId: eventsSurveyOrderUpdate
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SurveyOrderRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Survey'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/survey/questions:
+    post:
+      operationId: eventsSurveyQuestionsCreate
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SurveyQuestionInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Survey'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/survey/questions/{questionId}:
+    put:
+      operationId: eventsSurveyQuestionsUpdate
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: questionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SurveyQuestionInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Survey'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: eventsSurveyQuestionsDestroy
+      description: Take the question off the survey. Its answers stay in the report.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: questionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Survey'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: healthRetrieve
@@ -1379,6 +1766,35 @@ components:
       - id
       - payload
       - type
+    CertificateSample:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        url:
+          type: string
+          description: Needs no session token, and expires after 10 minutes.
+      required:
+      - url
+    CertificateSettings:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        isEnabled:
+          type: boolean
+        title:
+          type: string
+          maxLength: 60
+        signerName:
+          type: string
+          maxLength: 80
+        signerRole:
+          type: string
+          maxLength: 80
+      required:
+      - isEnabled
+      - signerName
+      - signerRole
+      - title
     CheckIn:
       type: object
       description: Base of the serializers that have no model.
@@ -1510,6 +1926,45 @@ components:
       - admitted
       - passCode
       - scannedAt
+    ContentItem:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - presentation
+          - link
+          type: string
+          x-spec-enum-id: 48720c4cafe8adcf
+        title:
+          type: string
+        audience:
+          enum:
+          - registered
+          - attended
+          type: string
+          x-spec-enum-id: fc277eb1e7e5cf60
+        url:
+          type: string
+          nullable: true
+          description: Null for an uploaded file.
+        fileName:
+          type: string
+          nullable: true
+        byteCount:
+          type: integer
+          nullable: true
+      required:
+      - audience
+      - byteCount
+      - fileName
+      - id
+      - kind
+      - title
+      - url
     CreateAttendeeOperationRequest:
       type: object
       description: Base of the serializers that have no model.
@@ -1690,6 +2145,28 @@ components:
       - venueLongitude
       - venueName
       - virtualUrl
+    EventContent:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContentItem'
+        certificate:
+          $ref: '#/components/schemas/CertificateSettings'
+        maxFileByteCount:
+          type: integer
+        fileSuffixes:
+          type: array
+          items:
+            type: string
+          description: The file types that can be uploaded, as ".pdf".
+      required:
+      - certificate
+      - fileSuffixes
+      - items
+      - maxFileByteCount
     EventCounts:
       type: object
       description: Base of the serializers that have no model.
@@ -2098,6 +2575,42 @@ components:
           pattern: ^[A-Za-z0-9_-]{22}$
       required:
       - firstName
+    NewContentItemRequest:
+      type: object
+      description: Takes either `url`, or `fileName` with `contentBase64`.
+      properties:
+        kind:
+          enum:
+          - presentation
+          - link
+          type: string
+          x-spec-enum-id: 48720c4cafe8adcf
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        audience:
+          enum:
+          - registered
+          - attended
+          type: string
+          x-spec-enum-id: fc277eb1e7e5cf60
+          default: registered
+        url:
+          type: string
+          minLength: 1
+          format: uri
+          maxLength: 2000
+        fileName:
+          type: string
+          minLength: 1
+          maxLength: 200
+        contentBase64:
+          type: string
+          minLength: 1
+      required:
+      - kind
+      - title
     OperationRequest:
       oneOf:
       - $ref: '#/components/schemas/CheckInOperationRequest'
@@ -2192,6 +2705,41 @@ components:
         ticketTypeId:
           type: string
           format: uuid
+    PatchedCertificateSettingsRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        isEnabled:
+          type: boolean
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+        signerName:
+          type: string
+          maxLength: 80
+        signerRole:
+          type: string
+          maxLength: 80
+    PatchedContentItemChangesRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        audience:
+          enum:
+          - registered
+          - attended
+          type: string
+          x-spec-enum-id: fc277eb1e7e5cf60
+        url:
+          type: string
+          minLength: 1
+          format: uri
+          maxLength: 2000
     PatchedEventChangesRequest:
       type: object
       description: Base of the serializers that have no model.
@@ -2427,6 +2975,95 @@ components:
       required:
       - contactEmail
       - name
+    Survey:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        responseCount:
+          type: integer
+        maxQuestionCount:
+          type: integer
+        questions:
+          type: array
+          items:
+            $ref: '#/components/schemas/SurveyQuestion'
+      required:
+      - maxQuestionCount
+      - questions
+      - responseCount
+    SurveyOrderRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        questionIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10
+      required:
+      - questionIds
+    SurveyQuestion:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - rating
+          - choice
+          - text
+          type: string
+          x-spec-enum-id: c3d52b00c6925d35
+        text:
+          type: string
+        options:
+          type: array
+          items:
+            type: string
+        chosenOptions:
+          type: array
+          items:
+            type: string
+          description: The options that an edit must keep.
+        answerCount:
+          type: integer
+      required:
+      - answerCount
+      - chosenOptions
+      - id
+      - kind
+      - options
+      - text
+    SurveyQuestionInputRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        kind:
+          enum:
+          - rating
+          - choice
+          - text
+          type: string
+          x-spec-enum-id: c3d52b00c6925d35
+        text:
+          type: string
+          minLength: 1
+          maxLength: 200
+        options:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 80
+          description: Two or more distinct options for a choice question. Ignored
+            for other kinds.
+          maxItems: 8
+      required:
+      - kind
+      - text
     SyncRequest:
       type: object
       description: Base of the serializers that have no model.
