@@ -3135,11 +3135,15 @@ components:
         quota:
           type: integer
           nullable: true
+        isPublic:
+          type: boolean
+          description: Whether attendee pages offer it.
       required:
       - attendanceMode
       - currency
       - id
       - isPriced
+      - isPublic
       - name
       - quota
     TicketTypeInputRequest:
@@ -3173,6 +3177,8 @@ components:
           maximum: 1000000
           minimum: 0
           nullable: true
+        isPublic:
+          type: boolean
       required:
       - name
     TimeZoneOption:

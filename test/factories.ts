@@ -27,6 +27,7 @@ export function buildTicketType(fields: Partial<TicketType> = {}): TicketType {
     priceCents: 0,
     currency: 'EUR',
     quota: null,
+    isPublic: true,
     ...fields,
   };
 }

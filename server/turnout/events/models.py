@@ -139,6 +139,8 @@ class TicketType(UUIDModel):
     # The same for all ticket types of an event.
     currency = models.CharField(max_length=3, default=DEFAULT_CURRENCY)
     quota = models.PositiveIntegerField(null=True)
+    # False for a ticket that only the team can give: attendee pages do not offer it.
+    is_public = models.BooleanField(default=True)
     position = models.PositiveSmallIntegerField(default=0)
 
     class Meta:

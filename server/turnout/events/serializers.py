@@ -39,6 +39,7 @@ class TicketTypeInputSerializer(Serializer):
     quota = serializers.IntegerField(
         min_value=0, max_value=MAX_SEAT_COUNT, required=False, allow_null=True
     )
+    is_public = serializers.BooleanField(required=False)
 
     def validate_currency(self, currency: str) -> str:
         if not is_currency(currency):
@@ -132,6 +133,7 @@ class TicketTypeSerializer(Serializer):
     price_cents = serializers.IntegerField(required=False, help_text="Only the owner receives it.")
     currency = serializers.CharField()
     quota = serializers.IntegerField(allow_null=True)
+    is_public = serializers.BooleanField(help_text="Whether attendee pages offer it.")
 
 
 class EventCountsSerializer(Serializer):
