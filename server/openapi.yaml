@@ -519,6 +519,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /events/{eventId}/attendees/{attendeeId}/resend:
+    post:
+      operationId: eventsAttendeesResendCreate
+      description: 'Send the attendee''s link again: by email, or by SMS if they have
+        only a phone number.'
+      parameters:
+      - in: path
+        name: attendeeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ResentPass'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /events/{eventId}/certificate:
     patch:
       operationId: eventsCertificatePartialUpdate
@@ -1052,6 +1087,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Event'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/resend-links:
+    post:
+      operationId: eventsResendLinksCreate
+      description: Send their link again to every seat holder who has not attended.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ResentLinks'
           description: ''
         default:
           description: Error
@@ -2897,6 +2960,26 @@ components:
       - id
       - passCode
       - ticketTypeId
+    ResentLinks:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        recipientCount:
+          type: integer
+      required:
+      - recipientCount
+    ResentPass:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        channel:
+          enum:
+          - email
+          - sms
+          type: string
+          x-spec-enum-id: a718e613965537ee
+      required:
+      - channel
     SetupOptions:
       type: object
       description: Base of the serializers that have no model.

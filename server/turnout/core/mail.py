@@ -12,15 +12,19 @@ logger = logging.getLogger(__name__)
 def build_email(
     *, to: str, subject: str, template_name: str, context: dict[str, Any], **options: Any
 ) -> EmailMultiAlternatives:
-    """Render `<template_name>.txt` and `.html`. `options` go to EmailMultiAlternatives."""
-    email = EmailMultiAlternatives(
-        subject=" ".join(subject.split()),
-        body=render_to_string(f"{template_name}.txt", context),
-        to=[to],
-        **options,
-    )
-    email.attach_alternative(render_to_string(f"{template_name}.html", context), "text/html")
+    """Return a rendered email. `options` go to EmailMultiAlternatives."""
+    email = EmailMultiAlternatives(to=[to], **options)
+    render_email(email, subject=subject, template_name=template_name, context=context)
     return email
+
+
+def render_email(
+    email: EmailMultiAlternatives, *, subject: str, template_name: str, context: dict[str, Any]
+) -> None:
+    """Set a single-line subject, and the bodies from `<template_name>.txt` and `.html`."""
+    email.subject = " ".join(subject.split())
+    email.body = render_to_string(f"{template_name}.txt", context)
+    email.attach_alternative(render_to_string(f"{template_name}.html", context), "text/html")
 
 
 def send_email_now(email: EmailMultiAlternatives) -> None:

@@ -1,12 +1,15 @@
 from typing import Any
 
+from django.db.models import F, Value
 from django.dispatch import receiver
 
 from turnout.events.models import Event
-from turnout.events.signals import event_published
-from turnout.messaging.passes import queue_pass_deliveries
+from turnout.events.signals import event_updated
 
 
-@receiver(event_published)
-def queue_passes_of_draft_attendees(*, event: Event, **_: Any) -> None:
-    queue_pass_deliveries(event=event, attendees=event.attendees.filter_seat_holders())
+@receiver(event_updated)
+def move_scheduled_reminders(*, event: Event, changed_fields: set[str], **_: Any) -> None:
+    if "starts_at" in changed_fields:
+        event.messages.filter(started_at=None, lead_time__isnull=False).update(
+            scheduled_at=Value(event.starts_at) - F("lead_time")
+        )
