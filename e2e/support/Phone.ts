@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { DeviceSettings } from '../../dev/preview/deviceState';
+import type { ScanTone } from '../../src/adapters/types';
 
 type Name = string | RegExp;
 
@@ -29,6 +30,17 @@ export class Phone {
   /** Waits on the Event Hub until the attendee list is on the phone and the queue is empty. */
   async waitUntilSynced(): Promise<void> {
     await expect(this.getButton('Sync status: Synced')).toBeVisible({ timeout: 30_000 });
+  }
+
+  async openScanner(email: string, eventName: string): Promise<void> {
+    await this.openEvent(email, eventName);
+    await this.waitUntilSynced();
+    await this.press('Scan passes');
+    await expect(this.getButton('Close scanner')).toBeVisible();
+  }
+
+  getScanCard(tone: ScanTone): Locator {
+    return this.page.getByTestId(`scan-card-${tone}`).filter({ visible: true }).last();
   }
 
   getButton(name: Name): Locator {

@@ -7,6 +7,8 @@ REST_FRAMEWORK = {
     "DEFAULT_THROTTLE_CLASSES": ["rest_framework.throttling.UserRateThrottle"],
     "DEFAULT_THROTTLE_RATES": {"user": "200/second"},
     "EXCEPTION_HANDLER": "turnout.core.exception_handler.handle_exception",
+    # An error message can echo a lone surrogate, which only an escaped form can encode.
+    "UNICODE_JSON": False,
     "URL_FORMAT_OVERRIDE": None,
 }
 

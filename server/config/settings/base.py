@@ -28,6 +28,7 @@ INSTALLED_APPS = [
     "turnout.attendees",
     "turnout.checkins",
     "turnout.sync",
+    "turnout.realtime",
     "turnout.messaging",
     "turnout.portal",
     "turnout.sponsors",
