@@ -9,6 +9,7 @@ os.environ.setdefault("SECRET_KEY", "development-only-secret-key")
 os.environ.setdefault("PUBLIC_URL", f"http://localhost:{8000 + PORT_OFFSET}")
 os.environ.setdefault("DATABASE_URL", "postgresql://localhost/turnout_dev")
 os.environ.setdefault("EMAIL_URL", f"smtp://127.0.0.1:{1025 + PORT_OFFSET}")
+os.environ.setdefault("DAILY_SEND_LIMIT", "50000")
 os.environ.setdefault("DEFAULT_FROM_EMAIL", "Turnout <hello@turnout.example>")
 
 from config.settings import *

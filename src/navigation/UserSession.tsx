@@ -73,7 +73,7 @@ export function UserSession({ user, children }: { user: User; children: ReactNod
 
 function SyncScope({ engine, children }: { engine: SyncEngine; children: ReactNode }) {
   const eventIds = useEvents()
-    .data?.map(event => (event.role === 'sponsor_rep' ? '' : event.id))
+    .data?.map(event => (event.role === 'sponsor_rep' || event.erasedAt ? '' : event.id))
     .join();
 
   useEffect(() => runWhileAuthorized(engine), [engine]);

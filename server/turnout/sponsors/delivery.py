@@ -1,16 +1,17 @@
 """Emails each sponsor a CSV file of its leads, when the event closes or on the owner's request."""
 
 import logging
+from contextlib import suppress
 from datetime import timedelta
 
 from django.db.models import Q
 from django.utils import timezone
 
-from turnout.core.errors import ConflictError
+from turnout.core.errors import ConflictError, RateLimitError
 from turnout.core.exports import build_csv_name, render_csv
 from turnout.core.jobs import claim_due_jobs, get_retry_delay
 from turnout.core.mail import build_email
-from turnout.core.rate_limits import consume_rate_limit
+from turnout.messaging.daily_limit import consume_daily_send
 from turnout.events.models import CLOSING_DELAY
 from turnout.sponsors.exports import LEAD_HEADER, build_lead_rows
 from turnout.sponsors.models import Lead, LeadDelivery, Sponsor
@@ -19,7 +20,6 @@ from turnout.sponsors.selectors import IS_SHAREABLE, list_sponsor_leads
 logger = logging.getLogger(__name__)
 
 MAX_ATTEMPT_COUNT = 10
-MAX_REQUESTS_PER_DAY = 300
 # Reps edit notes and upload old scans after an event, which must not cause an email each.
 REDELIVERY_DELAY = timedelta(hours=6)
 
@@ -27,11 +27,6 @@ REDELIVERY_DELAY = timedelta(hours=6)
 def request_lead_delivery(*, sponsor: Sponsor) -> None:
     if not list_sponsor_leads(sponsor).exists():
         raise ConflictError("no_leads", f"Sponsor {sponsor.id} has no lead to deliver.")
-    consume_rate_limit(
-        key=f"lead_delivery:{sponsor.event.owner_id}",
-        limit=MAX_REQUESTS_PER_DAY,
-        window=timedelta(days=1),
-    )
     _queue_delivery(sponsor)
 
 
@@ -44,8 +39,10 @@ def queue_closing_deliveries() -> None:
         Q(delivery=None) | Q(delivery__due_at=None, delivery__sent_at__lte=now - REDELIVERY_DELAY),
         id__in=undelivered_leads.values("sponsor_id"),
     )
-    for sponsor in sponsors:
-        _queue_delivery(sponsor)
+    for sponsor in sponsors.select_related("event"):
+        # At the owner's daily limit, the leads stay undelivered and a later run queues them.
+        with suppress(RateLimitError):
+            _queue_delivery(sponsor)
 
 
 def send_due_deliveries() -> None:
@@ -62,6 +59,7 @@ def send_due_deliveries() -> None:
 
 
 def _queue_delivery(sponsor: Sponsor) -> None:
+    consume_daily_send(owner_id=sponsor.event.owner_id)
     LeadDelivery.objects.update_or_create(
         sponsor=sponsor, defaults={"due_at": timezone.now(), "attempt_count": 0, "sent_at": None}
     )
