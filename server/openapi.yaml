@@ -554,6 +554,43 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /events/{eventId}/automations:
+    post:
+      operationId: eventsAutomationsCreate
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AutomationSwitchRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagingSettings'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /events/{eventId}/certificate:
     patch:
       operationId: eventsCertificatePartialUpdate
@@ -1057,6 +1094,326 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/messages:
+    get:
+      operationId: eventsMessagesList
+      description: Return the send log.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: eventsMessagesCreate
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewMessageRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/messages/{messageId}:
+    put:
+      operationId: eventsMessagesUpdate
+      description: Replace a message that has not started.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MessageInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: eventsMessagesDestroy
+      description: Cancel a message that has not started.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/messages/{messageId}/deliveries:
+    get:
+      operationId: eventsMessagesDeliveriesRetrieve
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+      - in: query
+        name: status
+        schema:
+          enum:
+          - pending
+          - sent
+          - failed
+          - skipped
+          type: string
+          x-spec-enum-id: 9225ba09846e6ed1
+          minLength: 1
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeliveryPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/messages/{messageId}/retry:
+    post:
+      operationId: eventsMessagesRetryCreate
+      description: Send again to the recipients whose delivery failed, and to nobody
+        else.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/messages/preview:
+    post:
+      operationId: eventsMessagesPreviewCreate
+      description: Count the audience and render the message for one recipient. Nothing
+        is stored.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MessagePreviewInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePreview'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/messages/test:
+    post:
+      operationId: eventsMessagesTestCreate
+      description: Send an email to the organizer's own address, or an SMS to `phone`.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MessageTestRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/messaging:
+    get:
+      operationId: eventsMessagingRetrieve
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagingSettings'
+          description: ''
         default:
           description: Error
           content:
@@ -1796,6 +2153,72 @@ components:
         ticketTypeId:
           type: string
           format: uuid
+    AudienceFilter:
+      type: object
+      description: 'Attendees who meet every given condition. With no `statuses`:
+        all but the cancelled.'
+      properties:
+        statuses:
+          type: array
+          items:
+            enum:
+            - invited
+            - registered
+            - paid
+            - cancelled
+            type: string
+            x-spec-enum-id: 645ba766c96ec5dd
+          maxItems: 10
+        ticketTypeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        attendanceMode:
+          enum:
+          - in_person
+          - virtual
+          - null
+          type: string
+          x-spec-enum-id: 874aa1730ff42a75
+          nullable: true
+        hasAttended:
+          type: boolean
+          nullable: true
+    AudienceFilterRequest:
+      type: object
+      description: 'Attendees who meet every given condition. With no `statuses`:
+        all but the cancelled.'
+      properties:
+        statuses:
+          type: array
+          items:
+            enum:
+            - invited
+            - registered
+            - paid
+            - cancelled
+            type: string
+            x-spec-enum-id: 645ba766c96ec5dd
+          maxItems: 10
+        ticketTypeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        attendanceMode:
+          enum:
+          - in_person
+          - virtual
+          - null
+          type: string
+          x-spec-enum-id: 874aa1730ff42a75
+          nullable: true
+        hasAttended:
+          type: boolean
+          nullable: true
     AuthSession:
       type: object
       description: Base of the serializers that have no model.
@@ -1807,6 +2230,47 @@ components:
       required:
       - token
       - user
+    AutomationState:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        automation:
+          enum:
+          - invitation
+          - day_before_email
+          - day_before_sms
+          - starting_soon_email
+          - starting_soon_sms
+          type: string
+          x-spec-enum-id: 7da4a4a894d73054
+        isEnabled:
+          type: boolean
+        dueAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - automation
+      - dueAt
+      - isEnabled
+    AutomationSwitchRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        automation:
+          enum:
+          - invitation
+          - day_before_email
+          - day_before_sms
+          - starting_soon_email
+          - starting_soon_sms
+          type: string
+          x-spec-enum-id: 7da4a4a894d73054
+        isEnabled:
+          type: boolean
+      required:
+      - automation
+      - isEnabled
     CaptureLeadOperationRequest:
       type: object
       description: Base of the serializers that have no model.
@@ -2078,6 +2542,97 @@ components:
       - code
       - countryCodes
       - name
+    DailyUsage:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        sendCount:
+          type: integer
+        limit:
+          type: integer
+        bulkLimit:
+          type: integer
+          description: The count at which bulk sends pause.
+        resetsAt:
+          type: string
+          format: date-time
+      required:
+      - bulkLimit
+      - limit
+      - resetsAt
+      - sendCount
+    Delivery:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        attendeeId:
+          type: string
+          format: uuid
+        attendeeName:
+          type: string
+        address:
+          type: string
+          nullable: true
+        channel:
+          enum:
+          - email
+          - sms
+          type: string
+          x-spec-enum-id: a718e613965537ee
+        status:
+          enum:
+          - pending
+          - sent
+          - failed
+          - skipped
+          type: string
+          x-spec-enum-id: 9225ba09846e6ed1
+        reason:
+          enum:
+          - no_email
+          - no_phone
+          - unsubscribed
+          - attendee_removed
+          - event_over
+          - daily_limit
+          - server_unavailable
+          - temporary_failure
+          - refused
+          - internal_error
+          - null
+          type: string
+          x-spec-enum-id: 7172089ed5e8b3a7
+          nullable: true
+        endedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - address
+      - attendeeId
+      - attendeeName
+      - channel
+      - endedAt
+      - id
+      - reason
+      - status
+    DeliveryPage:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Delivery'
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - nextOffset
+      - results
     Event:
       type: object
       description: Base of the serializers that have no model.
@@ -2596,6 +3151,335 @@ components:
           description: Required for a sponsor rep.
       required:
       - role
+    Message:
+      type: object
+      description: Serializes a `selectors.LogEntry`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - composed
+          - automatic
+          - transactional
+          type: string
+          x-spec-enum-id: 77e69d5d69d040e2
+        channel:
+          enum:
+          - email
+          - sms
+          - push
+          type: string
+          x-spec-enum-id: 1a2f2ef634805996
+        template:
+          enum:
+          - invitation
+          - reminder
+          - announcement
+          - thank_you
+          - content
+          - certificate
+          - survey
+          - pass
+          - receipt
+          - refund
+          - schedule_change
+          type: string
+          x-spec-enum-id: ab3c22934da985fb
+        subject:
+          type: string
+        body:
+          type: string
+        audienceFilter:
+          $ref: '#/components/schemas/AudienceFilter'
+        scheduledAt:
+          type: string
+          format: date-time
+        startedAt:
+          type: string
+          format: date-time
+          nullable: true
+        status:
+          enum:
+          - draft
+          - scheduled
+          - sending
+          - sent
+          - failed
+          type: string
+          x-spec-enum-id: d108607f7af890df
+        sentCount:
+          type: integer
+        failedCount:
+          type: integer
+        skippedCount:
+          type: integer
+        pendingCount:
+          type: integer
+        retryableCount:
+          type: integer
+        delayReason:
+          enum:
+          - no_email
+          - no_phone
+          - unsubscribed
+          - attendee_removed
+          - event_over
+          - daily_limit
+          - server_unavailable
+          - temporary_failure
+          - refused
+          - internal_error
+          - null
+          type: string
+          x-spec-enum-id: 7172089ed5e8b3a7
+          nullable: true
+      required:
+      - audienceFilter
+      - body
+      - channel
+      - delayReason
+      - eventId
+      - failedCount
+      - id
+      - kind
+      - pendingCount
+      - retryableCount
+      - scheduledAt
+      - sentCount
+      - skippedCount
+      - startedAt
+      - status
+      - subject
+      - template
+    MessageInputRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        channel:
+          enum:
+          - email
+          - sms
+          type: string
+          x-spec-enum-id: a718e613965537ee
+        template:
+          enum:
+          - invitation
+          - reminder
+          - announcement
+          - thank_you
+          - content
+          - certificate
+          - survey
+          type: string
+          x-spec-enum-id: fd7d55f05a5c0925
+        subject:
+          type: string
+          maxLength: 200
+        body:
+          type: string
+          minLength: 1
+          maxLength: 10000
+        audienceFilter:
+          $ref: '#/components/schemas/AudienceFilterRequest'
+        scheduledAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null sends the message now.
+      required:
+      - body
+      - channel
+      - template
+    MessagePreview:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        recipientCount:
+          type: integer
+        skipped:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedCount'
+        recipientName:
+          type: string
+        ticketName:
+          type: string
+        subject:
+          type: string
+        body:
+          type: string
+        actionLabel:
+          type: string
+        actionHint:
+          type: string
+        hasQrCode:
+          type: boolean
+        segmentCount:
+          type: integer
+        isUnicode:
+          type: boolean
+        unknownFields:
+          type: array
+          items:
+            type: string
+      required:
+      - actionHint
+      - actionLabel
+      - body
+      - hasQrCode
+      - isUnicode
+      - recipientCount
+      - recipientName
+      - segmentCount
+      - skipped
+      - subject
+      - ticketName
+      - unknownFields
+    MessagePreviewInputRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        channel:
+          enum:
+          - email
+          - sms
+          type: string
+          x-spec-enum-id: a718e613965537ee
+        template:
+          enum:
+          - invitation
+          - reminder
+          - announcement
+          - thank_you
+          - content
+          - certificate
+          - survey
+          type: string
+          x-spec-enum-id: fd7d55f05a5c0925
+        subject:
+          type: string
+          maxLength: 200
+        body:
+          type: string
+          maxLength: 10000
+        audienceFilter:
+          $ref: '#/components/schemas/AudienceFilterRequest'
+        recipientIndex:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+      required:
+      - body
+      - channel
+      - template
+    MessageTemplate:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        template:
+          enum:
+          - invitation
+          - reminder
+          - announcement
+          - thank_you
+          - content
+          - certificate
+          - survey
+          type: string
+          x-spec-enum-id: fd7d55f05a5c0925
+        subject:
+          type: string
+        emailBody:
+          type: string
+        smsBody:
+          type: string
+        audienceFilter:
+          $ref: '#/components/schemas/AudienceFilter'
+      required:
+      - audienceFilter
+      - emailBody
+      - smsBody
+      - subject
+      - template
+    MessageTestRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        channel:
+          enum:
+          - email
+          - sms
+          type: string
+          x-spec-enum-id: a718e613965537ee
+        template:
+          enum:
+          - invitation
+          - reminder
+          - announcement
+          - thank_you
+          - content
+          - certificate
+          - survey
+          type: string
+          x-spec-enum-id: fd7d55f05a5c0925
+        subject:
+          type: string
+          maxLength: 200
+        body:
+          type: string
+          minLength: 1
+          maxLength: 10000
+        audienceFilter:
+          $ref: '#/components/schemas/AudienceFilterRequest'
+        phone:
+          type: string
+          description: For an SMS.
+          maxLength: 40
+      required:
+      - body
+      - channel
+      - template
+    MessagingSettings:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        isSmsAvailable:
+          type: boolean
+        dailyUsage:
+          $ref: '#/components/schemas/DailyUsage'
+        automations:
+          type: array
+          items:
+            $ref: '#/components/schemas/AutomationState'
+        templates:
+          type: array
+          items:
+            $ref: '#/components/schemas/MessageTemplate'
+        mergeFields:
+          type: array
+          items:
+            enum:
+            - first_name
+            - last_name
+            - event_name
+            - event_time
+            - venue
+            - ticket
+            - organizer
+            - link
+            type: string
+            x-spec-enum-id: bc7cb43fbb6cbedc
+      required:
+      - automations
+      - dailyUsage
+      - isSmsAvailable
+      - mergeFields
+      - templates
     NewAttendeeRequest:
       type: object
       description: Base of the serializers that have no model.
@@ -2674,6 +3558,49 @@ components:
       required:
       - kind
       - title
+    NewMessageRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        channel:
+          enum:
+          - email
+          - sms
+          type: string
+          x-spec-enum-id: a718e613965537ee
+        template:
+          enum:
+          - invitation
+          - reminder
+          - announcement
+          - thank_you
+          - content
+          - certificate
+          - survey
+          type: string
+          x-spec-enum-id: fd7d55f05a5c0925
+        subject:
+          type: string
+          maxLength: 200
+        body:
+          type: string
+          minLength: 1
+          maxLength: 10000
+        audienceFilter:
+          $ref: '#/components/schemas/AudienceFilterRequest'
+        scheduledAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null sends the message now.
+        id:
+          type: string
+          format: uuid
+          description: Makes a repeated request send once.
+      required:
+      - body
+      - channel
+      - template
     OperationRequest:
       oneOf:
       - $ref: '#/components/schemas/CheckInOperationRequest'
@@ -3006,6 +3933,29 @@ components:
           maxLength: 254
       required:
       - email
+    SkippedCount:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        reason:
+          enum:
+          - no_email
+          - no_phone
+          - unsubscribed
+          - attendee_removed
+          - event_over
+          - daily_limit
+          - server_unavailable
+          - temporary_failure
+          - refused
+          - internal_error
+          type: string
+          x-spec-enum-id: 7172089ed5e8b3a7
+        count:
+          type: integer
+      required:
+      - count
+      - reason
     Sponsor:
       type: object
       description: Base of the serializers that have no model.

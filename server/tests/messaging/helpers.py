@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+import time_machine
 from django.utils import timezone
 
 from tests.factories import create_event
@@ -36,3 +37,13 @@ def post_message(client, event, **fields):
 
 def read_log(client, event):
     return client.get(f"/events/{event.id}/messages").json()
+
+
+def read_deliveries(client, event, message, **query):
+    url = f"/events/{event.id}/messages/{message['id']}/deliveries"
+    return client.get(url, query).json()["results"]
+
+
+def run_worker_after(delay):
+    with time_machine.travel(timezone.now() + delay):
+        run_worker()

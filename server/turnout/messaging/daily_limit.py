@@ -1,6 +1,7 @@
 """DAILY_SEND_LIMIT caps the emails and SMS of one account's events on one UTC day."""
 
 from datetime import UTC, datetime, time, timedelta
+from typing import Any
 from uuid import UUID
 
 from django.conf import settings
@@ -21,9 +22,14 @@ def get_reset_time() -> datetime:
     return datetime.combine(timezone.now().date() + timedelta(days=1), time.min, UTC)
 
 
-def count_sends_today(*, owner_id: UUID) -> int:
+def get_daily_usage(*, owner_id: UUID) -> dict[str, Any]:
     usage = DailyUsage.objects.filter(owner_id=owner_id, day=timezone.now().date()).first()
-    return usage.send_count if usage else 0
+    return {
+        "send_count": usage.send_count if usage else 0,
+        "limit": get_daily_limit(is_bulk=False),
+        "bulk_limit": get_daily_limit(is_bulk=True),
+        "resets_at": get_reset_time(),
+    }
 
 
 @transaction.atomic

@@ -137,6 +137,11 @@ class Delivery(Job):
             ),
         ]
 
+    @property
+    def address(self) -> str | None:
+        """The attendee's current email address or phone number, according to the channel."""
+        return self.attendee.phone if self.channel == Channel.SMS else self.attendee.email
+
 
 class DisabledAutomation(models.Model):
     """An automation that the organizer has switched off. Every automation is on by default."""

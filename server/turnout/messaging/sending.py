@@ -183,7 +183,7 @@ def _attempt_delivery(delivery: Delivery, smtp_sender: SmtpSender) -> None:
 
 
 def _send_delivery(delivery: Delivery, smtp_sender: SmtpSender) -> None:
-    message, attendee = delivery.message, delivery.attendee
+    message, attendee, address = delivery.message, delivery.attendee, str(delivery.address)
     content = render_content(
         message=message,
         attendee=attendee,
@@ -191,12 +191,10 @@ def _send_delivery(delivery: Delivery, smtp_sender: SmtpSender) -> None:
         amount_text=delivery.amount_text,
     )
     if delivery.channel == Channel.SMS:
-        get_sms_sender().send_sms(to=str(attendee.phone), text=content.body)
+        get_sms_sender().send_sms(to=address, text=content.body)
     else:
         smtp_sender.send_email(
-            build_attendee_email(
-                message=message, attendee=attendee, content=content, to=str(attendee.email)
-            )
+            build_attendee_email(message=message, attendee=attendee, content=content, to=address)
         )
 
 

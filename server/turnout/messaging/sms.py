@@ -2,6 +2,7 @@ from typing import Protocol
 
 from django.conf import settings
 
+from turnout.core.errors import ConflictError
 from turnout.core.providers import load_provider
 from turnout.messaging.errors import ServerUnavailableError
 
@@ -21,6 +22,11 @@ class SmsSender(Protocol):
 
 def is_sms_available() -> bool:
     return bool(settings.SMS_SENDER)
+
+
+def require_sms() -> None:
+    if not is_sms_available():
+        raise ConflictError("sms_unavailable", "The SMS_SENDER setting is empty.")
 
 
 def get_sms_sender() -> SmsSender:

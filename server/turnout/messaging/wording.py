@@ -114,3 +114,10 @@ DEFAULT_AUDIENCE_FILTERS: dict[Template, dict[str, Any]] = {
     Template.CERTIFICATE: {**SEAT_HOLDERS_FILTER, "has_attended": True},
     Template.SURVEY: {**SEAT_HOLDERS_FILTER, "has_attended": True},
 }
+
+
+def list_composer_templates() -> list[dict[str, Any]]:
+    return [
+        {"template": key, "audience_filter": DEFAULT_AUDIENCE_FILTERS[key], **wording._asdict()}
+        for key, wording in COMPOSER_WORDING.items()
+    ]

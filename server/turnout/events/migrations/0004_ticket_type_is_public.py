@@ -4,15 +4,14 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('events', '0003_erasure'),
+        ("events", "0003_erasure"),
     ]
 
     operations = [
         migrations.AddField(
-            model_name='tickettype',
-            name='is_public',
+            model_name="tickettype",
+            name="is_public",
             field=models.BooleanField(default=True),
         ),
     ]
