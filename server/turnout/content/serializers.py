@@ -39,6 +39,7 @@ class NewContentItemSerializer(Serializer):
 
 
 class ContentItemChangesSerializer(Serializer):
+    kind = serializers.ChoiceField(ContentKind.choices)
     title = LineField(max_length=120)
     audience = serializers.ChoiceField(ContentAudience.choices)
     url = build_url_field()
