@@ -1451,6 +1451,82 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /events/{eventId}/reports:
+    get:
+      operationId: eventsReportsRetrieve
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/reports/export:
+    get:
+      operationId: eventsReportsExportRetrieve
+      description: Return one part of the report as a CSV file.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: part
+        schema:
+          enum:
+          - summary
+          - registrations
+          - arrivals
+          - attendance
+          - no_shows
+          - revenue
+          - nps
+          - survey
+          - leads
+          type: string
+          x-spec-enum-id: f70f371b5ddad5d6
+          minLength: 1
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/File'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /events/{eventId}/resend-links:
     post:
       operationId: eventsResendLinksCreate
@@ -3715,6 +3791,12 @@ components:
       type: object
       description: Base of the serializers that have no model.
       properties:
+        kind:
+          enum:
+          - presentation
+          - link
+          type: string
+          x-spec-enum-id: 48720c4cafe8adcf
         title:
           type: string
           minLength: 1
@@ -3886,6 +3968,384 @@ components:
       - firstName
       - id
       - passCode
+      - ticketTypeId
+    Report:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        generatedAt:
+          type: string
+          format: date-time
+        attendance:
+          $ref: '#/components/schemas/ReportAttendance'
+        registrations:
+          $ref: '#/components/schemas/ReportRegistrations'
+        arrivals:
+          $ref: '#/components/schemas/ReportArrivals'
+        duplicateScanCount:
+          type: integer
+        revenue:
+          $ref: '#/components/schemas/ReportRevenue'
+        nps:
+          $ref: '#/components/schemas/ReportNps'
+        questions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportQuestion'
+        leads:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportSponsor'
+      required:
+      - arrivals
+      - attendance
+      - duplicateScanCount
+      - generatedAt
+      - leads
+      - nps
+      - questions
+      - registrations
+      - revenue
+    ReportAnswerCount:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        value:
+          type: string
+        count:
+          type: integer
+      required:
+      - count
+      - value
+    ReportArrivalBucket:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        startsAt:
+          type: string
+          format: date-time
+        atVenueCount:
+          type: integer
+        onlineCount:
+          type: integer
+      required:
+      - atVenueCount
+      - onlineCount
+      - startsAt
+    ReportArrivals:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        bucketMinutes:
+          type: integer
+        buckets:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportArrivalBucket'
+        busiestQuarterHour:
+          allOf:
+          - $ref: '#/components/schemas/ReportPeriod'
+          nullable: true
+        beforeStartCount:
+          type: integer
+      required:
+      - beforeStartCount
+      - bucketMinutes
+      - buckets
+      - busiestQuarterHour
+    ReportAttendance:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        total:
+          $ref: '#/components/schemas/ReportCounts'
+        byMode:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportMode'
+        byTicketType:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportTicketType'
+      required:
+      - byMode
+      - byTicketType
+      - total
+    ReportCounts:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        registeredCount:
+          type: integer
+          description: Attendees who hold a seat.
+        attendedCount:
+          type: integer
+          description: At the venue or online, each once.
+        atVenueCount:
+          type: integer
+        onlineCount:
+          type: integer
+          description: Joined online and were not at the venue.
+        noShowCount:
+          type: integer
+        walkInCount:
+          type: integer
+        rate:
+          type: number
+          format: double
+          nullable: true
+          description: attendedCount / registeredCount.
+      required:
+      - atVenueCount
+      - attendedCount
+      - noShowCount
+      - onlineCount
+      - rate
+      - registeredCount
+      - walkInCount
+    ReportMode:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        mode:
+          enum:
+          - in_person
+          - virtual
+          type: string
+          x-spec-enum-id: e59723e0808c37a6
+          description: The mode of the ticket.
+        counts:
+          $ref: '#/components/schemas/ReportCounts'
+      required:
+      - counts
+      - mode
+    ReportNps:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        responseCount:
+          type: integer
+        minResponseCount:
+          type: integer
+        score:
+          type: integer
+          nullable: true
+          description: Null below minResponseCount.
+        distribution:
+          allOf:
+          - $ref: '#/components/schemas/ReportNpsDistribution'
+          nullable: true
+      required:
+      - distribution
+      - minResponseCount
+      - responseCount
+      - score
+    ReportNpsDistribution:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        scoreCounts:
+          type: array
+          items:
+            type: integer
+          description: Indexed by score, from 0 to 10.
+        detractorCount:
+          type: integer
+        passiveCount:
+          type: integer
+        promoterCount:
+          type: integer
+      required:
+      - detractorCount
+      - passiveCount
+      - promoterCount
+      - scoreCounts
+    ReportPeriod:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        startsAt:
+          type: string
+          format: date-time
+        count:
+          type: integer
+      required:
+      - count
+      - startsAt
+    ReportQuestion:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - rating
+          - choice
+          - text
+          type: string
+          x-spec-enum-id: c3d52b00c6925d35
+        text:
+          type: string
+        isRemoved:
+          type: boolean
+        answerCount:
+          type: integer
+        averageRating:
+          type: number
+          format: double
+          nullable: true
+        valueCounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportAnswerCount'
+        recentTexts:
+          type: array
+          items:
+            type: string
+          description: The latest 20. The survey export has them all.
+      required:
+      - answerCount
+      - averageRating
+      - id
+      - isRemoved
+      - kind
+      - recentTexts
+      - text
+      - valueCounts
+    ReportRegistrationBucket:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        startsAt:
+          type: string
+          format: date-time
+        count:
+          type: integer
+        cumulativeCount:
+          type: integer
+      required:
+      - count
+      - cumulativeCount
+      - startsAt
+    ReportRegistrations:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        bucketMinutes:
+          type: integer
+        buckets:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportRegistrationBucket'
+        busiestDay:
+          allOf:
+          - $ref: '#/components/schemas/ReportPeriod'
+          nullable: true
+      required:
+      - bucketMinutes
+      - buckets
+      - busiestDay
+    ReportRevenue:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        grossCents:
+          type: integer
+        refundedCents:
+          type: integer
+        netCents:
+          type: integer
+        currency:
+          type: string
+        byTicketType:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportTicketRevenue'
+        unpaidCount:
+          type: integer
+          description: Seat holders who still have to pay.
+        outstandingCents:
+          type: integer
+      required:
+      - byTicketType
+      - currency
+      - grossCents
+      - netCents
+      - outstandingCents
+      - refundedCents
+      - unpaidCount
+    ReportSponsor:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        sponsorId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        leadCount:
+          type: integer
+        averageRating:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - averageRating
+      - leadCount
+      - name
+      - sponsorId
+    ReportTicketRevenue:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        grossCents:
+          type: integer
+        refundedCents:
+          type: integer
+        netCents:
+          type: integer
+        ticketTypeId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for deleted types.
+        name:
+          type: string
+          nullable: true
+        payerCount:
+          type: integer
+          description: People with a payment that is not refunded.
+      required:
+      - grossCents
+      - name
+      - netCents
+      - payerCount
+      - refundedCents
+      - ticketTypeId
+    ReportTicketType:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        mode:
+          enum:
+          - in_person
+          - virtual
+          type: string
+          x-spec-enum-id: e59723e0808c37a6
+          description: The mode of the ticket.
+        counts:
+          $ref: '#/components/schemas/ReportCounts'
+        ticketTypeId:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - counts
+      - mode
+      - name
       - ticketTypeId
     ResentLinks:
       type: object

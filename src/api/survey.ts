@@ -32,7 +32,10 @@ export async function updateQuestion(
   questionId: string,
   body: QuestionInput,
 ): Promise<void> {
-  storeSurvey(eventId, await callApi('put', QUESTION_PATH, { path: { eventId, questionId }, body }));
+  storeSurvey(
+    eventId,
+    await callApi('put', QUESTION_PATH, { path: { eventId, questionId }, body }),
+  );
 }
 
 export async function removeQuestion(eventId: string, questionId: string): Promise<void> {

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from turnout.reports import views
+
+urlpatterns = [
+    path("events/<uuid:event_id>/reports", views.ReportView.as_view()),
+    path("events/<uuid:event_id>/reports/export", views.ReportExportView.as_view()),
+]

@@ -125,12 +125,12 @@ export const followUp = {
 } as const;
 
 export const followUpErrors = {
-  too_many_questions: 'A survey can have {{limit}} questions of your own.',
+  too_many_questions: 'The survey is full. Remove a question to add another.',
   question_answered:
     'Someone has just answered this question, so its type and chosen options have to stay.',
   invalid_options: 'Each option needs to be different.',
   survey_changed: 'The questions have changed. Pull down to refresh, then try again.',
-  too_many_content_items: 'An event can share {{limit}} items. Delete one to add another.',
+  too_many_content_items: 'The list is full. Delete an item to add another.',
   content_file_too_large: 'That file is over 10 MB. Put it online and add a link instead.',
   content_file_type: 'Choose a PDF, PowerPoint, Keynote, OpenDocument, Word or Excel file.',
 } as const;

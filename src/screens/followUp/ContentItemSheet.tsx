@@ -57,7 +57,9 @@ export function ContentItemSheet({ item, file, onClose }: ContentTarget & { onCl
       if (item) {
         await updateContentItem(event.id, item.id, fileName ? fields : { ...fields, url });
       } else {
-        const source = file ? { fileName: file.name, contentBase64: await file.readBase64() } : { url };
+        const source = file
+          ? { fileName: file.name, contentBase64: await file.readBase64() }
+          : { url };
         await createContentItem(event.id, { ...fields, ...source });
       }
       onClose();

@@ -83,7 +83,10 @@ export function QuestionList({ survey }: { survey: Survey }) {
   }
 
   return (
-    <Section title={t('followUp.survey.questions')} description={t('followUp.survey.questionsHint')}>
+    <Section
+      title={t('followUp.survey.questions')}
+      description={t('followUp.survey.questionsHint')}
+    >
       <Card isList>
         <ListRow
           title={t('followUp.survey.npsQuestion')}

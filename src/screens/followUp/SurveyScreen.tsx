@@ -47,7 +47,9 @@ export function SurveyScreen({ navigation }: EventScreenProps<'Survey'>) {
                 }
                 subtitle={t(`followUp.survey.${hasStarted ? 'openHint' : 'closedHint'}`)}
                 leading={<IconWell name="message-square-heart" />}
-                onPress={survey.responseCount > 0 ? () => navigation.navigate('Reports') : undefined}
+                onPress={
+                  survey.responseCount > 0 ? () => navigation.navigate('Reports') : undefined
+                }
                 isLast
               />
             </Card>
