@@ -14,9 +14,18 @@ def format_event_schedule(event: Event) -> str:
 
 
 def format_zone_name(time_zone: str) -> str:
-    if "/" not in time_zone:
-        return time_zone
-    return f"{time_zone.rsplit('/', 1)[1].replace('_', ' ')} time"
+    area, _, location = time_zone.rpartition("/")
+    if area == "Etc":
+        # These names have the POSIX sign: Etc/GMT+5 is five hours behind GMT.
+        return location.translate(str.maketrans("+-", "-+"))
+    return f"{location.replace('_', ' ')} time" if area else time_zone
+
+
+def format_event_time(event: Event, instant: datetime) -> str:
+    """Return `instant` in the event's zone, with its day unless that is the event's first day."""
+    local_time = instant.astimezone(event.zone)
+    is_first_day = local_time.date() == event.starts_at.astimezone(event.zone).date()
+    return f"{local_time:%H:%M}" if is_first_day else _format_day_and_time(local_time)
 
 
 def format_venue(event: Event) -> str:

@@ -17,7 +17,7 @@ class AttendeeView(View):
 
     def dispatch(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponseBase:
         self.attendee = get_object_or_404(
-            Attendee.objects.exclude_deleted().select_related("event", "ticket_type"),
+            Attendee.objects.exclude_deleted().select_related("event__owner", "ticket_type"),
             portal_token=kwargs.pop("portal_token"),
             event__published_at__isnull=False,
         )

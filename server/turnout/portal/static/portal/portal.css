@@ -69,10 +69,35 @@ svg {
   outline: 3px solid var(--info);
   outline-offset: 2px;
 }
+[hidden] {
+  display: none !important;
+}
+hr {
+  width: 100%;
+  margin: 4px 0;
+  border: 0;
+  border-top: 1px solid var(--border);
+}
 
 .secondary {
   color: var(--text-secondary);
   font-size: 0.875rem;
+}
+.eyebrow {
+  color: var(--accent-text);
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+.fine-print {
+  color: var(--text-secondary);
+  font-size: 0.75rem;
+  text-align: center;
+}
+.prose {
+  font-size: 0.9375rem;
+}
+.prose p + p {
+  margin-top: 0.75em;
 }
 .stack {
   display: grid;
@@ -87,6 +112,14 @@ svg {
   max-width: 30rem;
   margin: 0 auto;
   padding: clamp(20px, 5vw, 56px) 20px 0;
+}
+@media (min-width: 56rem) {
+  .page.wide {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    align-items: start;
+    gap: 24px;
+    max-width: 60rem;
+  }
 }
 .page-header {
   display: flex;
@@ -111,45 +144,48 @@ svg {
   background: var(--surface);
 }
 
-.ticket {
-  overflow: hidden;
-  border-radius: 24px;
-  background: var(--surface);
-  box-shadow: 0 12px 32px rgb(184 74 0 / 10%);
-}
-.ticket-body {
-  display: grid;
-  justify-items: center;
-  gap: 2px;
-  padding: 12px 20px 20px;
-  text-align: center;
-}
-.qr-code {
-  width: min(100%, 17rem);
-}
-.qr-code svg {
-  display: block;
-  shape-rendering: crispEdges;
+.card-title {
+  font-size: 1rem;
+  font-weight: 600;
 }
 
-.cover {
-  position: relative;
-  color: #ffffff;
+.fact {
+  display: flex;
+  align-items: center;
+  gap: 12px;
 }
-.cover > svg {
-  position: absolute;
-  width: 100%;
-  height: 100%;
+.fact strong {
+  font-weight: 600;
 }
-.cover-text {
-  position: relative;
-  padding: 64px 20px 18px;
-  background: linear-gradient(transparent 15%, rgb(0 0 0 / 50%));
+.icon-well {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 40px;
+  height: 40px;
+  border-radius: 12px;
+  background: var(--accent-well);
+  color: var(--accent-text);
 }
-.cover-text p {
-  margin-top: 4px;
+.icon-well svg {
+  width: 20px;
+  height: 20px;
+}
+
+.chip {
+  display: inline-flex;
+  align-items: center;
+  gap: 6px;
+  padding: 4px 12px;
+  border-radius: 999px;
+  background: var(--tint, var(--accent-well));
+  color: var(--tone, var(--accent-text));
   font-size: 0.875rem;
-  font-weight: 500;
+  font-weight: 600;
+}
+.chip svg {
+  width: 16px;
+  height: 16px;
 }
 
 .status {
@@ -196,6 +232,7 @@ svg {
   gap: 10px;
   padding: 14px 16px;
   border-radius: 16px;
+  text-align: start;
   background: var(--tint, var(--accent-well));
   color: var(--tone, var(--text));
   font-size: 0.875rem;
@@ -237,6 +274,11 @@ svg {
   background: var(--surface);
   color: var(--accent-text);
 }
+.button.destructive {
+  border-color: var(--danger);
+  background: var(--danger);
+  color: #ffffff;
+}
 .button.dark {
   border-color: var(--text);
   background: var(--text);
@@ -244,7 +286,7 @@ svg {
 }
 .button-row {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(10rem, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(9.5rem, 1fr));
   gap: 12px;
 }
 .round-button {
@@ -277,6 +319,10 @@ svg {
 .link-row + .link-row {
   border-top: 1px solid var(--border);
 }
+.link-row:hover,
+.link-row:active {
+  color: var(--accent-text);
+}
 .link-row span {
   flex: 1;
 }
@@ -287,33 +333,4 @@ svg {
 }
 .link-row svg:last-child {
   color: var(--text-secondary);
-}
-
-.field {
-  display: grid;
-  gap: 6px;
-  font-size: 0.875rem;
-  font-weight: 600;
-}
-.field input,
-.field textarea,
-.field select {
-  width: 100%;
-  min-height: 52px;
-  padding: 12px 14px;
-  border: 1px solid var(--input-border);
-  border-radius: 8px;
-  background: var(--surface);
-  color: inherit;
-  font:
-    400 1rem/1.4 system-ui,
-    sans-serif;
-}
-.field [aria-invalid='true'] {
-  border: 2px solid var(--danger);
-}
-.field-error {
-  color: var(--danger);
-  font-size: 0.875rem;
-  font-weight: 500;
 }

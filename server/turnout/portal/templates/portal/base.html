@@ -8,10 +8,13 @@
     <title>{% block title %}{{ event.name }}{% endblock %}</title>
     <link rel="icon" href="{% static 'portal/icon.svg' %}">
     <link rel="stylesheet" href="{% static 'portal/portal.css' %}">
+    <link rel="stylesheet" href="{% static 'portal/ticket.css' %}">
+    <link rel="stylesheet" href="{% static 'portal/forms.css' %}">
+    <script src="{% static 'portal/portal.js' %}" defer></script>
     {% block head %}{% endblock %}
   </head>
   <body>
-    <main class="page">{% block content %}{% endblock %}</main>
+    <main class="page {% block page_class %}{% endblock %}">{% block content %}{% endblock %}</main>
     <footer class="page-footer">Powered by <strong>Turnout</strong></footer>
   </body>
 </html>

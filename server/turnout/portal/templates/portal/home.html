@@ -1,21 +1,53 @@
 {% extends "portal/base.html" %}
-{% load portal %}
+{% load lucide portal %}
+
+{% block page_class %}wide{% endblock %}
 
 {% block content %}
-  {% render_sections sections "notice" %}
-  <article class="ticket">
-    {% render_cover event %}
-    <div class="ticket-body">
-      {% if not attendee.ticket_type.is_virtual %}
-        <div class="qr-code" role="img" aria-label="Your QR pass">{% render_qr_code attendee.qr_payload %}</div>
+  <div class="stack">
+    {% if success_notice %}<p class="notice success" role="status">{% lucide "circle-check" aria_hidden="true" %}{{ success_notice }}</p>{% endif %}
+    {% if error_notice %}<p class="notice danger" role="alert">{% lucide "circle-alert" aria_hidden="true" %}{{ error_notice }}</p>{% endif %}
+    {% render_sections sections "notice" %}
+    <article class="ticket">
+      {% render_cover event %}
+      {% include ticket_template_name %}
+    </article>
+    {% render_sections sections "actions" %}
+  </div>
+
+  <div class="stack">
+    {% if attendance.has_online_access and attendance.state != "virtual" and event.status == "live" %}
+      <section class="card stack">
+        {% include "portal/_fact.html" with icon="video" title="Also live online" text=attendee.ticket_type.is_virtual|yesno:"Joining accepts your invitation.,Joining online doesn’t use up your pass." %}
+        {% include "portal/_join_form.html" with button_class="outlined" %}
+      </section>
+    {% endif %}
+
+    {% if links %}
+      <nav class="link-list" aria-label="More for this event">
+        {% for link in links %}{% include "portal/_link_row.html" with icon=link.icon label=link.label url=link.url %}{% endfor %}
+      </nav>
+    {% endif %}
+
+    {% render_sections sections "details" %}
+
+    {% if event.description %}
+      <section class="card stack">
+        <h2 class="card-title">About this event</h2>
+        <div class="prose" dir="auto">{{ event.description|linebreaks }}</div>
+      </section>
+    {% endif %}
+
+    <nav class="link-list" aria-label="Manage your ticket">
+      {% if attendance.switch_ticket_type %}
+        {% url "portal-switch" attendee.portal_token as switch_url %}
+        {% include "portal/_link_row.html" with icon="arrow-left-right" label=attendee.ticket_type.is_virtual|yesno:"Switch to in person,Switch to online" url=switch_url %}
       {% endif %}
-      <h2>{{ attendee.full_name }}</h2>
-      <p class="secondary">{{ attendee.ticket_type.name }}</p>
-    </div>
-  </article>
-  {% render_sections sections "actions" %}
-  <nav class="link-list" aria-label="More about your ticket">
-    {% for link in links %}{% include "portal/_link_row.html" with icon=link.icon label=link.label url=link.url %}{% endfor %}
-  </nav>
-  {% render_sections sections "details" %}
+      {% include "portal/_link_row.html" with icon="mail" label="Contact the organizer" url="mailto:"|add:event.owner.email %}
+      {% if attendee.holds_seat and attendance.can_cancel %}
+        {% url "portal-cancel" attendee.portal_token as cancel_url %}
+        {% include "portal/_link_row.html" with icon="circle-x" label="Cancel my registration" url=cancel_url %}
+      {% endif %}
+    </nav>
+  </div>
 {% endblock %}

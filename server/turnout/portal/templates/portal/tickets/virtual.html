@@ -1,0 +1,17 @@
+{% load lucide portal %}
+<div class="ticket-body spacious">
+  {% include "portal/tickets/_holder.html" with detail="online" %}
+  {% if event.status != "live" %}
+    <div class="ticket-action" data-before-opening>
+      <p class="eyebrow">You can join in</p>
+      {% render_countdown event.opens_at %}
+      <p class="secondary">Opens at {{ event|format_event_time:event.opens_at }} {{ event.time_zone|format_zone_name }}.<noscript> Reload this page then.</noscript></p>
+    </div>
+  {% endif %}
+  <div class="ticket-action" data-after-opening {% if event.status != "live" %}hidden{% endif %}>
+    <p class="chip success">{% lucide "radio" aria_hidden="true" %}Open now</p>
+    {% include "portal/_join_form.html" %}
+    <p class="secondary">If you drop out, come back here to join again.</p>
+  </div>
+</div>
+{% include "portal/tickets/_location.html" %}
