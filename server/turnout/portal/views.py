@@ -15,7 +15,10 @@ from turnout.portal.calendar import CALENDAR_CONTENT_TYPE, build_calendar_file
 from turnout.portal.extensions import PortalLink, collect_links, collect_sections
 
 # The `notice` query parameter selects one, because attendees have no session.
-SUCCESS_NOTICES = {"accepted": "You’re going. See you there!", "switched": "Your ticket has changed."}
+SUCCESS_NOTICES = {
+    "accepted": "You’re going. See you there!",
+    "switched": "Your ticket has changed.",
+}
 ERROR_NOTICES = {
     "capacity_full": "The last seat has just been taken, so nothing has changed.",
     "not_open": "You can’t join online at the moment.",

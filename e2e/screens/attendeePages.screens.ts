@@ -1,0 +1,13 @@
+import { visitPersonalPages, visitPublicPages } from '../support/attendeePages';
+import { test } from '../support/fixtures';
+import { capture } from '../support/screenshots';
+
+const OPTIONS = { widths: [320, 390, 1280], fullPage: true };
+
+test('public event page', async ({ page, organizer }) => {
+  await visitPublicPages(page, organizer, name => capture(page, `web-${name}`, OPTIONS));
+});
+
+test('personal page', async ({ page, organizer }) => {
+  await visitPersonalPages(page, organizer, name => capture(page, `web-${name}`, OPTIONS));
+});
