@@ -6,7 +6,7 @@ import { findAttendeeByEmail, holdsSeat } from '../domain/attendees';
 import { findTicketType } from '../domain/events';
 import { generatePassCode } from '../domain/passCodes';
 import { type AttendeeSnapshot, isQueued } from '../domain/projection';
-import { hasSeat } from '../domain/seats';
+import { hasSeat, usesCapacity } from '../domain/seats';
 import type { SyncEngine } from './SyncEngine';
 
 export type NewAttendeeFields = Omit<
@@ -76,8 +76,7 @@ export async function editAttendee(
   if (!isSaved) {
     const ticketType = findTicketType(event, changes.ticketTypeId ?? '');
     if (ticketType && holdsSeat(attendee)) {
-      const otherAttendees = snapshot.attendees.filter(({ id }) => id !== attendee.id);
-      requireSeat(event, ticketType, otherAttendees);
+      requireSeatChange(event, attendee, ticketType, snapshot.attendees);
     }
     const payload = { attendeeId: attendee.id, changes };
     await engine.enqueueOperation(
@@ -109,6 +108,19 @@ function requireSeat(event: Event, ticketType: TicketType, attendees: readonly A
     const message = `No seat is left for ticket type ${ticketType.id}.`;
     throw new ApiError({ code: 'capacity_full', message, details: {} }, 409);
   }
+}
+
+/** A seat that already counts toward the capacity is checked only against the new quota. */
+function requireSeatChange(
+  event: Event,
+  attendee: Attendee,
+  ticketType: TicketType,
+  attendees: readonly Attendee[],
+): void {
+  const currentType = findTicketType(event, attendee.ticketTypeId);
+  const capacity = currentType && usesCapacity(event, currentType) ? null : event.capacity;
+  const otherAttendees = attendees.filter(({ id }) => id !== attendee.id);
+  requireSeat({ ...event, capacity }, ticketType, otherAttendees);
 }
 
 /** Returns false when the server cannot be reached, so that the caller queues the change. */

@@ -2,11 +2,13 @@ from collections import defaultdict
 from collections.abc import Iterable
 from uuid import UUID
 
+from django.utils import timezone
+
 from turnout.attendees.models import Attendee, AttendeeStatus
 from turnout.attendees.seats import SeatLedger, assign_seat, release_seat
 from turnout.attendees.writes import stamp_attendees
 from turnout.checkins.decisions import derive_results
-from turnout.checkins.models import CheckIn
+from turnout.checkins.models import CheckIn, OnlineAttendance
 from turnout.events.models import Event
 
 MUTABLE_FIELDS = [
@@ -21,6 +23,7 @@ MUTABLE_FIELDS = [
     "undone_at",
     "undone_by",
 ]
+SEAT_FIELDS = ["status", "seat_taken_at", "hold_expires_at", "revision", "updated_at"]
 
 
 class CheckInBatch:
@@ -66,14 +69,24 @@ class CheckInBatch:
         CheckIn.objects.bulk_create(
             check_ins, update_conflicts=True, unique_fields=["id"], update_fields=MUTABLE_FIELDS
         )
+        if self._changed_attendee_ids:
+            self._save_attendees()
+
+    def _save_attendees(self) -> None:
+        """Write each changed attendee once: a stamp alone, or the stamp with the new seat."""
+        revision = stamp_attendees(
+            event_id=self.event.id,
+            attendee_ids=self._changed_attendee_ids - self._reseated_attendees.keys(),
+        )
+        for attendee in self._reseated_attendees.values():
+            attendee.revision = revision
+            attendee.updated_at = timezone.now()
         Attendee.objects.bulk_create(
             self._reseated_attendees.values(),
             update_conflicts=True,
             unique_fields=["id"],
-            update_fields=["status", "seat_taken_at", "hold_expires_at"],
+            update_fields=SEAT_FIELDS,
         )
-        if self._changed_attendee_ids:
-            stamp_attendees(event_id=self.event.id, attendee_ids=self._changed_attendee_ids)
 
     def _index_check_in(self, check_in: CheckIn) -> None:
         self.check_ins_by_id[check_in.id] = check_in
@@ -85,18 +98,26 @@ class CheckInBatch:
     def _update_seat(self, attendee: Attendee, check_ins: list[CheckIn]) -> None:
         """Seat an invited attendee on admission, and release that seat if no admission is left."""
         first_admission = next((item for item in check_ins if item.is_first_admission), None)
-        is_seated_by_scan = attendee.holds_seat and any(item.took_seat for item in check_ins)
         if first_admission and not attendee.holds_seat and not attendee.is_cancelled:
             self.ledger.add_seat(attendee.ticket_type)
             assign_seat(attendee, taken_at=first_admission.scanned_at)
             first_admission.took_seat = True
             self._reseated_attendees[attendee.id] = attendee
-        elif first_admission is None and is_seated_by_scan:
+        elif first_admission is None and _is_seated_only_by_scan(attendee, check_ins):
             self.ledger.remove_seat(attendee.ticket_type)
             release_seat(attendee, status=AttendeeStatus.INVITED)
             for item in check_ins:
                 item.took_seat = False
             self._reseated_attendees[attendee.id] = attendee
+
+
+def _is_seated_only_by_scan(attendee: Attendee, check_ins: list[CheckIn]) -> bool:
+    """Return whether a scan took the current seat, and the attendee has not used it online."""
+    return (
+        attendee.holds_seat
+        and any(item.took_seat and item.scanned_at == attendee.seat_taken_at for item in check_ins)
+        and not OnlineAttendance.objects.filter(attendee=attendee).exists()
+    )
 
 
 def _get_derived_state(check_in: CheckIn) -> tuple[str, bool, bool]:

@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from django.db.models import Q
+from django.db.models import Exists, Q, QuerySet
 from django.utils import timezone
 
 from turnout.attendees.models import Attendee
@@ -12,6 +12,7 @@ from turnout.checkins.models import CheckIn, EarlyUndo, ReviewReason
 from turnout.core.errors import ConflictError, NotFoundError, ServiceError
 from turnout.events.locking import lock_event
 from turnout.events.models import Event, Membership
+
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -31,24 +32,28 @@ def record_check_ins(
     """Record the scans in order, and return each one's check-in or the error that refused it."""
     event = membership.event
     scan_ids = [scan.id for scan in scans]
+    early_undos = event.early_undos.filter(check_in_id__in=scan_ids)
     with lock_event(event.id):
-        attendees = find_attendees_by_pass_code(event, {scan.pass_code for scan in scans})
+        # Early undos are rare, so the attendee query tells whether reading them is needed.
+        attendees = _map_pass_codes(
+            event.attendees.annotate(has_early_undos=Exists(early_undos)),
+            {scan.pass_code for scan in scans},
+        )
+        has_early_undos = any(vars(item)["has_early_undos"] for item in attendees.values())
+        undos_by_id = {undo.check_in_id: undo for undo in early_undos} if has_early_undos else {}
         batch = CheckInBatch(
             event=event,
             stored_check_ins=CheckIn.objects.filter(
                 Q(id__in=scan_ids) | Q(attendee_id__in=[item.id for item in attendees.values()])
             ),
         )
-        early_undos = {
-            undo.check_in_id: undo for undo in event.early_undos.filter(check_in_id__in=scan_ids)
-        }
         outcomes: list[CheckIn | ServiceError] = []
         for scan in scans:
             try:
                 check_in = batch.check_ins_by_id.get(scan.id) or build_check_in(
                     membership=membership, device_id=device_id, scan=scan
                 )
-                if early_undo := early_undos.get(scan.id):
+                if early_undo := undos_by_id.get(scan.id):
                     check_in.undone_at = early_undo.undone_at
                     check_in.undone_by_id = early_undo.undone_by_id
                 _apply_scan(batch, membership, scan, check_in, attendees.get(scan.pass_code))
@@ -92,7 +97,11 @@ def undo_check_ins(*, membership: Membership, check_in_ids: list[UUID]) -> Atten
 
 def find_attendees_by_pass_code(event: Event, pass_codes: set[str]) -> dict[str, Attendee]:
     """Map each of `pass_codes` that is current or was replaced by a reissue to its attendee."""
-    attendees = event.attendees.select_related("ticket_type")
+    return _map_pass_codes(event.attendees.all(), pass_codes)
+
+
+def _map_pass_codes(attendees: QuerySet[Attendee], pass_codes: set[str]) -> dict[str, Attendee]:
+    attendees = attendees.select_related("ticket_type")
     matches = {item.id: item for item in attendees.filter(pass_code__in=pass_codes)}
     if unmatched_codes := pass_codes - {item.pass_code for item in matches.values()}:
         for item in attendees.filter(replaced_pass_codes__overlap=list(unmatched_codes)):

@@ -1,6 +1,6 @@
 from typing import Any
 
-from turnout.attendees.models import AttendeeSource
+from turnout.attendees.models import Attendee, AttendeeSource
 from turnout.attendees.services import delete_attendee, register_attendee
 from turnout.checkins.decisions import derive_results, get_window_refusal
 from turnout.checkins.models import CheckIn, ScanReason
@@ -25,7 +25,7 @@ def record_walk_in(
             return stored
 
         if scan.admitted is False and scan.reason != ScanReason.UNPAID:
-            if stored and stored.attendee and stored.attendee.deleted_at is None:
+            if stored and stored.attendee and _is_unused_registration(stored.attendee, scan):
                 # The server had registered the guest, but staff never saw that answer.
                 delete_attendee(event=event, attendee_id=stored.attendee.id)
             return _record_scan(membership, device_id, scan)
@@ -39,6 +39,16 @@ def record_walk_in(
         derive_results([check_in])
         check_in.save()
         return check_in
+
+
+def _is_unused_registration(attendee: Attendee, scan: Scan) -> bool:
+    """Return whether the attendee is a walk-in whom nothing but `scan` has admitted or charged."""
+    return (
+        attendee.source == AttendeeSource.WALK_IN
+        and attendee.deleted_at is None
+        and attendee.amount_paid_cents == 0
+        and not attendee.check_ins.filter(admitted=True).exclude(id=scan.id).exists()
+    )
 
 
 def _register_guest(

@@ -12,6 +12,7 @@ from rest_framework.exceptions import ValidationError
 
 from turnout.accounts.models import DeviceToken, User
 from turnout.attendees.feed import AttendeeRow, read_attendee_rows
+from turnout.checkins.models import CheckInResult, ScanReason
 from turnout.core.errors import NotFoundError, ServiceError, UnavailableError
 from turnout.core.exception_handler import convert_validation_error
 from turnout.core.serializers import Serializer
@@ -100,7 +101,9 @@ def _parse_operation(
     if (membership := memberships[event_id]) is None:
         raise NotFoundError("event_not_found", f"Event {event_id} was not found.")
     operation = Operation(membership=membership, device_id=device_id, **fields)
-    authorize_operation(operation)
+    # Erasure removes the team, whose phones must still be able to empty their queues.
+    if not membership.event.erased_at:
+        authorize_operation(operation)
     return operation
 
 
@@ -115,6 +118,9 @@ def _split_into_batches(operations: dict[int, Operation]) -> Iterator[list[int]]
 
 
 def _apply_batch(operations: list[Operation]) -> list[Outcome]:
+    if operations[0].membership.event.erased_at:
+        # Nothing is stored. "Applied" makes the phone delete its copy of the personal data.
+        return [Applied(result=CheckInResult.REJECTED, reason=ScanReason.CLOSED)] * len(operations)
     try:
         return OPERATION_TYPES[operations[0].type].apply(operations)
     except OperationalError:

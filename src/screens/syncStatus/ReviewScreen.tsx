@@ -88,7 +88,7 @@ function FlaggedCard({ attendee, checkIn, reviewReason }: FlaggedAdmission) {
 function OverflowCard({ attendee, exceededLimit }: OverflowSeat) {
   const { t } = useTranslation();
   const event = useEvent();
-  const ticketName = findTicketType(event, attendee.ticketTypeId)?.name;
+  const ticketName = findTicketType(event, attendee.ticketTypeId)?.name ?? '';
   const subtitle = joinDetails(
     t(`syncStatus.review.exceeded.${exceededLimit}`, { ticketName }),
     formatRecentTime(attendee.seatTakenAt ?? attendee.createdAt, event.timeZone),
