@@ -72,7 +72,7 @@ export function decideWalkIn(input: WalkInInput): ScanReason | null {
   return ticketType.isPriced ? 'unpaid' : null;
 }
 
-function getWindowRefusal(event: Event, scannedAt: number): ScanReason | null {
+export function getWindowRefusal(event: Event, scannedAt: number): ScanReason | null {
   const status = getEventStatus(event, scannedAt);
   if (status === 'draft' || status === 'published') {
     return 'not_open';

@@ -14,7 +14,6 @@ from turnout.events.locking import lock_event
 from turnout.events.models import Event, Membership
 
 
-
 @dataclass(frozen=True, kw_only=True)
 class Scan:
     id: UUID

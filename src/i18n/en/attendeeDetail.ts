@@ -1,3 +1,82 @@
-export const attendeeDetail = {} as const;
+export const attendeeDetail = {
+  title: 'Attendee',
+  offline: 'You’re offline. Check-in, undo and editing still work.',
+  missingTitle: 'Attendee not found',
+  missingMessage: 'They’re no longer on this event’s list. Go back and search again.',
+  deleted: 'This attendee was deleted. Their pass no longer works.',
+  queued: 'Waiting to sync',
+  staffNote: 'Note for staff',
+  noContact: 'No email or phone',
+  noContactHint: 'Add one to send them their pass.',
+  noApp: 'This phone has no app for that.',
+  needsSignIn: 'Sign in again to use this',
+  needsSync: 'Available once this attendee has synced',
+  needsContact: 'Needs an email or phone number',
+
+  checkedIn: '{{name}} is checked in.',
+  checkInAgain: 'Check in again',
+  undoCheckIn: 'Undo check-in',
+  undoScan: 'Undo the check-in at {{scan}}',
+  undoTitle: 'Undo this check-in?',
+  undoAll: '{{name}} will no longer count as checked in, and their pass can be scanned again.',
+  undoOne: 'This scan will no longer count. {{name}} stays checked in.',
+  switched: '{{name}} now has an in-person ticket.',
+  restore: 'Restore registration',
+
+  history: 'History',
+  showAll: 'Show all {{count, number}}',
+  refused: 'Not let in',
+  duplicate: 'Let in a second time',
+  undone: 'Check-in undone',
+  undoneBy: 'Undone by {{name}}',
+  interrupted: 'The scan was interrupted',
+  notOnPhone: 'Not on that phone’s list yet',
+  joinedOnline: 'Joined online',
+  source: {
+    import: 'Imported',
+    manual: 'Added to the list',
+    walk_in: 'Added at the door',
+    web: 'Registered online',
+  },
+
+  manage: 'Manage',
+  payments: 'Payments',
+  paymentStatus: { pending: 'Not paid yet', paid: 'Paid', refunded: 'Refunded' },
+  keep: 'Go back',
+  noRefund: 'Their payment isn’t refunded by this.',
+  resend: {
+    pass: 'Resend pass',
+    link: 'Resend link',
+    done: {
+      email: 'An email is on its way to {{name}}.',
+      sms: 'A text is on its way to {{name}}.',
+    },
+  },
+  reissue: {
+    label: 'Reissue pass',
+    hint: 'For a lost or shared QR code',
+    title: 'Reissue this pass?',
+    message:
+      '{{name}} gets a new QR code. The old one, on any badge or wallet pass, will scan red.',
+    done: '{{name}} has a new pass. The old code no longer works.',
+  },
+  register: {
+    label: 'Register now',
+    hint: 'Holds a seat without waiting for their reply',
+    done: '{{name}} is registered.',
+  },
+  cancel: {
+    label: 'Cancel registration',
+    title: 'Cancel this registration?',
+    message: '{{name}} loses their seat, and their pass stops working. You can restore it later.',
+    done: 'Registration cancelled for {{name}}.',
+  },
+  delete: {
+    label: 'Delete attendee',
+    title: 'Delete this attendee?',
+    message: '{{name}} leaves the list, and their pass stops working. This can’t be undone.',
+    done: '{{name}} was deleted.',
+  },
+} as const;
 
 export const attendeeDetailErrors = {} as const;

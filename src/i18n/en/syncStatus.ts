@@ -43,6 +43,7 @@ export const syncStatus = {
     create_attendee: 'New attendee',
     update_attendee: 'Details changed',
     capture_lead: 'Lead',
+    update_lead: 'Lead note or rating',
     refusedScan: 'Not let in',
     refusedWalkIn: 'Walk-in refused',
     unpaidWalkIn: 'Unpaid walk-in',

@@ -8,7 +8,7 @@ import { spacing } from '../../constants/theme';
 import { listAdmissions } from '../../domain/attendees';
 import { useEvent } from '../../navigation/EventContext';
 import { useUser } from '../../navigation/UserContext';
-import { describeCheckIn } from './describeCheckIn';
+import { describeCheckIn } from '../../components/scanning/describeCheckIn';
 import { AttendeeLink, ListCard } from './listItems';
 
 /** A single-use pass that several phones admitted, with each of those scans. */

@@ -26,6 +26,7 @@ const OPERATION_ICONS = {
   create_attendee: 'user-plus',
   update_attendee: 'user-pen',
   capture_lead: 'contact',
+  update_lead: 'notebook-pen',
 } as const;
 
 export function WaitingRow({ operation, isLast }: { operation: PendingOp; isLast: boolean }) {

@@ -16,7 +16,7 @@ import { useEvent } from '../../navigation/EventContext';
 import { useUser } from '../../navigation/UserContext';
 import { useIsListComplete } from '../../sync/hooks';
 import { ConflictCard } from './ConflictCard';
-import { describeCheckIn } from './describeCheckIn';
+import { describeCheckIn } from '../../components/scanning/describeCheckIn';
 import { AttendeeLink, ListCard } from './listItems';
 import { SectionedList } from './SectionedList';
 import { useReview } from './useReviewCount';
