@@ -1,11 +1,9 @@
-import { API_URL, type SamplePass, SEED } from '../support/api';
+import { listSamplePasses, SEED } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { capture } from '../support/screenshots';
 
 test('scanner', async ({ phone }) => {
-  const passes: SamplePass[] = await (
-    await fetch(`${API_URL}/dev/passes?eventId=${SEED.liveEventId}`)
-  ).json();
+  const passes = await listSamplePasses(SEED.liveEventId);
 
   async function capturePass(state: string, name: string) {
     const pass = passes.find(item => item.state === state)!;

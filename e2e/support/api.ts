@@ -35,6 +35,11 @@ export async function getPass(attendee: { id: string }): Promise<SamplePass> {
   return pass;
 }
 
+/** Returns a few passes of the event in each state: Valid, Checked in, Unpaid and so on. */
+export async function listSamplePasses(eventId: string): Promise<SamplePass[]> {
+  return (await fetch(`${API_URL}/dev/passes?eventId=${eventId}`)).json();
+}
+
 /** A signed-in API client that arranges the data of a test. */
 export class Account {
   private constructor(

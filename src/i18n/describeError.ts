@@ -10,7 +10,7 @@ function isKnownCode(code: string): code is ErrorCode {
 
 /** Returns the cause of a failure in the user's words. `details` fills the message's fields. */
 export function describeErrorCode(code: string, details: object = {}): string {
-  return t(`errors.${isKnownCode(code) ? code : 'unexpected'}`, { replace: details });
+  return t(`errors.${isKnownCode(code) ? code : 'unexpected'}`, { ...details, defaultValue: '' });
 }
 
 export function describeError(error: unknown): string {
