@@ -1,7 +1,7 @@
 from typing import Any
 
 from django.http import HttpRequest, HttpResponse, HttpResponseBase
-from django.shortcuts import get_object_or_404, render
+from django.shortcuts import render
 from django.utils.cache import add_never_cache_headers
 from django.views import View
 
@@ -16,12 +16,16 @@ class AttendeeView(View):
     event: Event
 
     def dispatch(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponseBase:
-        self.attendee = get_object_or_404(
-            Attendee.objects.exclude_deleted().select_related("event__owner", "ticket_type"),
-            portal_token=kwargs.pop("portal_token"),
-            event__published_at__isnull=False,
+        attendee = (
+            Attendee.objects.exclude_deleted()
+            .select_related("event__owner", "ticket_type")
+            .filter(portal_token=kwargs.pop("portal_token"), event__published_at__isnull=False)
+            .first()
         )
-        self.event = self.attendee.event
+        if attendee is None:
+            return render(request, "404.html", status=404)
+        self.attendee = attendee
+        self.event = attendee.event
         response = super().dispatch(request, *args, **kwargs)
         add_never_cache_headers(response)
         response["X-Robots-Tag"] = "noindex"
