@@ -2,11 +2,13 @@ from typing import Any
 
 import phonenumbers
 from django.core.exceptions import ValidationError
-from django.core.validators import validate_email
+from django.core.validators import EmailValidator
 
 from turnout.core.errors import InvalidFieldError
 
 MAX_EMAIL_LENGTH = 254
+# The default allowlist accepts name@localhost.
+validate_email = EmailValidator(allowlist=[])
 
 
 def parse_email(text: str) -> str | None:

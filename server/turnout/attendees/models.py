@@ -8,6 +8,9 @@ from django.utils import timezone
 from turnout.core.models import UUIDModel
 from turnout.events.models import Event, TicketType
 
+MAX_NAME_LENGTH = 100
+MAX_COMPANY_LENGTH = 120
+MAX_STAFF_NOTE_LENGTH = 280
 PASS_CODE_LENGTH = 22
 PASS_CODE_PATTERN = r"^[A-Za-z0-9_-]{22}$"
 
@@ -60,12 +63,12 @@ class Attendee(UUIDModel):
         Event, on_delete=models.CASCADE, related_name="attendees", db_index=False
     )
     ticket_type = models.ForeignKey(TicketType, on_delete=models.RESTRICT, related_name="attendees")
-    first_name = models.CharField(max_length=100)
-    last_name = models.CharField(max_length=100, blank=True)
+    first_name = models.CharField(max_length=MAX_NAME_LENGTH)
+    last_name = models.CharField(max_length=MAX_NAME_LENGTH, blank=True)
     # Not unique: two offline phones may add the same address, and both rows are kept.
     email = models.EmailField(null=True)
     phone = models.CharField(max_length=20, null=True)
-    company = models.CharField(max_length=120, null=True)
+    company = models.CharField(max_length=MAX_COMPANY_LENGTH, null=True)
     staff_note = models.TextField(blank=True)
     status = models.CharField(max_length=16, choices=AttendeeStatus, default=AttendeeStatus.INVITED)
     source = models.CharField(max_length=16, choices=AttendeeSource)

@@ -6,7 +6,8 @@ def assign_ticket_type(attendee: Attendee, ticket_type: TicketType) -> None:
     """Set the ticket type and copy its price, in memory and without a capacity check."""
     attendee.ticket_type = ticket_type
     attendee.amount_due_cents = ticket_type.price_cents
-    update_payment_status(attendee)
+    if attendee.payment_status != PaymentStatus.REFUNDED:
+        update_payment_status(attendee)
 
 
 def update_payment_status(attendee: Attendee) -> None:

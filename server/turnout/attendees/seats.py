@@ -1,6 +1,7 @@
 from collections import Counter
 from datetime import datetime
 from functools import cached_property
+from math import inf
 from uuid import UUID
 
 from django.db.models import Count
@@ -27,23 +28,25 @@ class SeatLedger:
 
     def count_seats_left(self, ticket_type: TicketType) -> int | None:
         """Return the seats left under both the quota and the capacity, or None if unlimited."""
-        remainders = []
-        if ticket_type.quota is not None:
-            remainders.append(ticket_type.quota - self._taken_seats[ticket_type.id])
-        if self.event.capacity is not None and self._uses_capacity(ticket_type):
-            counted_types = filter(self._uses_capacity, self._ticket_types)
-            taken_count = sum(self._taken_seats[counted.id] for counted in counted_types)
-            remainders.append(self.event.capacity - taken_count)
-        return max(min(remainders), 0) if remainders else None
+        remainder = min(self._get_quota_left(ticket_type), self._get_capacity_left(ticket_type))
+        return None if remainder == inf else max(int(remainder), 0)
+
+    def is_overbooked(self, ticket_type: TicketType) -> bool:
+        return self._get_quota_left(ticket_type) < 0 or self._get_capacity_left(ticket_type) < 0
 
     def has_seat(self, ticket_type: TicketType) -> bool:
         return self.count_seats_left(ticket_type) != 0
 
     def require_seat(self, ticket_type: TicketType) -> None:
         if not self.has_seat(ticket_type):
-            raise ConflictError(
-                "capacity_full", f"No seat is left for ticket type {ticket_type.id}."
-            )
+            raise _build_capacity_error(ticket_type)
+
+    def require_seat_change(self, current_type: TicketType, new_type: TicketType) -> None:
+        """A seat holder who stays within the capacity is refused only for the new type's quota."""
+        if not self._uses_capacity(current_type):
+            self.require_seat(new_type)
+        elif self._get_quota_left(new_type) <= 0:
+            raise _build_capacity_error(new_type)
 
     def add_seat(self, ticket_type: TicketType) -> None:
         """Count a seat that is taken but not yet saved."""
@@ -53,8 +56,23 @@ class SeatLedger:
         """Stop counting a seat that is released but not yet saved."""
         self._taken_seats[ticket_type.id] -= 1
 
+    def _get_quota_left(self, ticket_type: TicketType) -> float:
+        if ticket_type.quota is None:
+            return inf
+        return ticket_type.quota - self._taken_seats[ticket_type.id]
+
+    def _get_capacity_left(self, ticket_type: TicketType) -> float:
+        if self.event.capacity is None or not self._uses_capacity(ticket_type):
+            return inf
+        counted_types = filter(self._uses_capacity, self._ticket_types)
+        return self.event.capacity - sum(self._taken_seats[item.id] for item in counted_types)
+
     def _uses_capacity(self, ticket_type: TicketType) -> bool:
         return not (self.event.format == EventFormat.HYBRID and ticket_type.is_virtual)
+
+
+def _build_capacity_error(ticket_type: TicketType) -> ConflictError:
+    return ConflictError("capacity_full", f"No seat is left for ticket type {ticket_type.id}.")
 
 
 def assign_seat(attendee: Attendee, *, taken_at: datetime) -> None:

@@ -4,6 +4,9 @@ from rest_framework import serializers
 
 from turnout.attendees.feed import FeedCursor
 from turnout.attendees.models import (
+    MAX_COMPANY_LENGTH,
+    MAX_NAME_LENGTH,
+    MAX_STAFF_NOTE_LENGTH,
     PASS_CODE_PATTERN,
     AttendeeSource,
     AttendeeStatus,
@@ -14,19 +17,19 @@ from turnout.core.serializers import LineField, Serializer
 
 
 class AttendeeChangesSerializer(Serializer):
-    first_name = LineField(max_length=100, required=False)
-    last_name = LineField(max_length=100, required=False, allow_blank=True)
+    first_name = LineField(max_length=MAX_NAME_LENGTH, required=False)
+    last_name = LineField(max_length=MAX_NAME_LENGTH, required=False, allow_blank=True)
     email = LineField(max_length=254, required=False, allow_null=True)
     phone = LineField(max_length=40, required=False, allow_null=True)
-    company = LineField(max_length=120, required=False, allow_null=True)
-    staff_note = LineField(max_length=280, required=False, allow_blank=True)
+    company = LineField(max_length=MAX_COMPANY_LENGTH, required=False, allow_null=True)
+    staff_note = LineField(max_length=MAX_STAFF_NOTE_LENGTH, required=False, allow_blank=True)
     ticket_type_id = serializers.UUIDField(required=False)
 
 
 class NewAttendeeSerializer(AttendeeChangesSerializer):
     id = serializers.UUIDField(required=False, help_text="Makes the request idempotent.")
     pass_code = serializers.RegexField(PASS_CODE_PATTERN, required=False)
-    first_name = LineField(max_length=100)
+    first_name = LineField(max_length=MAX_NAME_LENGTH)
 
 
 class CheckInSerializer(Serializer):

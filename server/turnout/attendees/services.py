@@ -42,7 +42,9 @@ def register_attendee(
     with lock_event(event.id):
         if existing_attendee := _find_same_attendee(attendee):
             return existing_attendee
-        ticket_type = _get_requested_ticket_type(event, ticket_type_id, is_queued=is_queued)
+        if is_queued:
+            ticket_type_id = _drop_deleted_ticket_type(event, ticket_type_id)
+        ticket_type = get_ticket_type(event=event, ticket_type_id=ticket_type_id)
         if not is_queued:
             _require_unused_email(attendee)
             SeatLedger(event).require_seat(ticket_type)
@@ -68,17 +70,21 @@ def update_attendee(
     with lock_event(event.id):
         attendee = get_attendee(event=event, attendee_id=attendee_id)
         has_new_email = fields.get("email") not in (None, attendee.email)
+        has_new_phone = fields.get("phone") not in (None, attendee.phone)
         for name, value in fields.items():
             setattr(attendee, name, value)
         _append_staff_note(attendee, unreadable_text)
         if has_new_email and not is_queued:
             _require_unused_email(attendee)
+        if is_queued:
+            ticket_type_id = _drop_deleted_ticket_type(event, ticket_type_id)
         has_new_ticket_type = ticket_type_id not in (None, attendee.ticket_type_id)
         if has_new_ticket_type:
             ticket_type = get_ticket_type(event=event, ticket_type_id=ticket_type_id)
             _change_ticket_type(attendee, ticket_type, is_queued=is_queued)
         save_attendee(attendee)
-        if attendee.holds_seat and (has_new_email or has_new_ticket_type):
+        has_new_address = has_new_email or (has_new_phone and not attendee.email)
+        if attendee.holds_seat and (has_new_address or has_new_ticket_type):
             queue_pass_deliveries(event=event, attendees=[attendee])
     return attendee
 
@@ -92,6 +98,16 @@ def take_seat(*, event: Event, attendee_id: UUID) -> Attendee:
             update_payment_status(attendee)
             assign_seat(attendee, taken_at=timezone.now())
             save_attendee(attendee)
+    return attendee
+
+
+def confirm_registration(*, event: Event, attendee_id: UUID) -> Attendee:
+    """Take a seat on the attendee's behalf and send the pass, which a repeat does not resend."""
+    with lock_event(event.id):
+        attendee = get_attendee(event=event, attendee_id=attendee_id)
+        if not attendee.holds_seat:
+            attendee = take_seat(event=event, attendee_id=attendee_id)
+            queue_pass_deliveries(event=event, attendees=[attendee])
     return attendee
 
 
@@ -120,29 +136,24 @@ def reissue_pass(*, event: Event, attendee_id: UUID) -> Attendee:
         attendee.pass_code = generate_pass_code()
         attendee.wallet_added = False
         save_attendee(attendee)
-        queue_pass_deliveries(event=event, attendees=[attendee])
+        if not attendee.is_cancelled:
+            queue_pass_deliveries(event=event, attendees=[attendee])
     return attendee
 
 
 def _change_ticket_type(attendee: Attendee, ticket_type: TicketType, *, is_queued: bool) -> None:
     if attendee.holds_seat:
-        ledger = SeatLedger(attendee.event)
-        shares_capacity = ticket_type.attendance_mode == attendee.ticket_type.attendance_mode
         if not is_queued:
-            ledger.remove_seat(attendee.ticket_type)
-            ledger.require_seat(ticket_type)
-        if not shares_capacity:
+            SeatLedger(attendee.event).require_seat_change(attendee.ticket_type, ticket_type)
+        if ticket_type.attendance_mode != attendee.ticket_type.attendance_mode:
             attendee.seat_taken_at = timezone.now()
     assign_ticket_type(attendee, ticket_type)
 
 
-def _get_requested_ticket_type(
-    event: Event, ticket_type_id: UUID | None, *, is_queued: bool
-) -> TicketType:
-    # The organizer may have deleted the ticket type while the phone was offline.
-    if is_queued and ticket_type_id not in event.ticket_types.values_list("id", flat=True):
-        ticket_type_id = None
-    return get_ticket_type(event=event, ticket_type_id=ticket_type_id)
+def _drop_deleted_ticket_type(event: Event, ticket_type_id: UUID | None) -> UUID | None:
+    """The organizer may have deleted the ticket type while the phone was offline."""
+    is_known = ticket_type_id in event.ticket_types.values_list("id", flat=True)
+    return ticket_type_id if is_known else None
 
 
 def _find_same_attendee(attendee: Attendee) -> Attendee | None:

@@ -6,6 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from turnout.attendees import services
+from turnout.attendees.exports import export_attendees
 from turnout.attendees.feed import FeedCursor, read_attendee_rows, read_feed_page
 from turnout.attendees.models import Attendee, AttendeeSource
 from turnout.attendees.serializers import (
@@ -15,6 +16,7 @@ from turnout.attendees.serializers import (
     FeedQuerySerializer,
     NewAttendeeSerializer,
 )
+from turnout.core.exports import FileSerializer
 from turnout.core.serializers import validate_body, validate_query
 from turnout.events.base_views import EventView
 from turnout.events.models import OWNER_ROLES, TEAM_ROLES
@@ -48,6 +50,14 @@ class AttendeeListView(EventView):
         return build_attendee_response(attendee, status=201)
 
 
+class AttendeeExportView(EventView):
+    roles = {"GET": OWNER_ROLES}
+
+    @extend_schema(responses=FileSerializer)
+    def get(self, request: Request, event_id: UUID) -> Response:
+        return Response(export_attendees(event=self.event))
+
+
 class AttendeeDetailView(EventView):
     roles = {"PATCH": TEAM_ROLES, "DELETE": OWNER_ROLES}
 
@@ -69,10 +79,9 @@ class AttendeeRegistrationView(EventView):
 
     @extend_schema(request=None, responses=AttendeeSerializer)
     def post(self, request: Request, event_id: UUID, attendee_id: UUID) -> Response:
-        """Give a seat to an invited or cancelled attendee."""
-        return build_attendee_response(
-            services.take_seat(event=self.event, attendee_id=attendee_id)
-        )
+        """Give a seat to an invited or cancelled attendee, and send the pass."""
+        attendee = services.confirm_registration(event=self.event, attendee_id=attendee_id)
+        return build_attendee_response(attendee)
 
     @extend_schema(responses={200: AttendeeSerializer})
     def delete(self, request: Request, event_id: UUID, attendee_id: UUID) -> Response:

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from turnout.imports import views
+
+urlpatterns = [path("events/<uuid:event_id>/import", views.ImportView.as_view())]
