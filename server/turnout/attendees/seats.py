@@ -8,7 +8,7 @@ from django.db.models import Count
 
 from turnout.attendees.models import Attendee, AttendeeStatus, PaymentStatus
 from turnout.core.errors import ConflictError
-from turnout.events.models import Event, EventFormat, TicketType
+from turnout.events.models import AttendanceMode, Event, EventFormat, TicketType
 
 
 class SeatLedger:
@@ -18,13 +18,12 @@ class SeatLedger:
         self.event = event
 
     @cached_property
-    def _taken_seats(self) -> Counter[UUID]:
+    def _taken_seats(self) -> Counter[tuple[UUID, str]]:
+        """The counts by ticket type id and attendance mode, read in one query."""
         seat_holders = self.event.attendees.filter_seat_holders()
-        return Counter(dict(seat_holders.values_list("ticket_type_id").annotate(count=Count("*"))))
-
-    @cached_property
-    def _ticket_types(self) -> list[TicketType]:
-        return list(self.event.ticket_types.all())
+        groups = seat_holders.values_list("ticket_type_id", "ticket_type__attendance_mode")
+        rows = groups.annotate(count=Count("*"))
+        return Counter({(ticket_type_id, mode): count for ticket_type_id, mode, count in rows})
 
     def count_seats_left(self, ticket_type: TicketType) -> int | None:
         """Return the seats left under both the quota and the capacity, or None if unlimited."""
@@ -43,32 +42,33 @@ class SeatLedger:
 
     def require_seat_change(self, current_type: TicketType, new_type: TicketType) -> None:
         """A seat holder who stays within the capacity is refused only for the new type's quota."""
-        if not self._uses_capacity(current_type):
+        if not self._uses_capacity(current_type.attendance_mode):
             self.require_seat(new_type)
         elif self._get_quota_left(new_type) <= 0:
             raise _build_capacity_error(new_type)
 
     def add_seat(self, ticket_type: TicketType) -> None:
         """Count a seat that is taken but not yet saved."""
-        self._taken_seats[ticket_type.id] += 1
+        self._taken_seats[ticket_type.id, ticket_type.attendance_mode] += 1
 
     def remove_seat(self, ticket_type: TicketType) -> None:
         """Stop counting a seat that is released but not yet saved."""
-        self._taken_seats[ticket_type.id] -= 1
+        self._taken_seats[ticket_type.id, ticket_type.attendance_mode] -= 1
 
     def _get_quota_left(self, ticket_type: TicketType) -> float:
         if ticket_type.quota is None:
             return inf
-        return ticket_type.quota - self._taken_seats[ticket_type.id]
+        return ticket_type.quota - self._taken_seats[ticket_type.id, ticket_type.attendance_mode]
 
     def _get_capacity_left(self, ticket_type: TicketType) -> float:
-        if self.event.capacity is None or not self._uses_capacity(ticket_type):
+        if self.event.capacity is None or not self._uses_capacity(ticket_type.attendance_mode):
             return inf
-        counted_types = filter(self._uses_capacity, self._ticket_types)
-        return self.event.capacity - sum(self._taken_seats[item.id] for item in counted_types)
+        return self.event.capacity - sum(
+            count for (_, mode), count in self._taken_seats.items() if self._uses_capacity(mode)
+        )
 
-    def _uses_capacity(self, ticket_type: TicketType) -> bool:
-        return not (self.event.format == EventFormat.HYBRID and ticket_type.is_virtual)
+    def _uses_capacity(self, mode: str) -> bool:
+        return not (self.event.format == EventFormat.HYBRID and mode == AttendanceMode.VIRTUAL)
 
 
 def _build_capacity_error(ticket_type: TicketType) -> ConflictError:

@@ -70,7 +70,7 @@ def _decode_text(content: bytes) -> str:
         mime_type = detection["mime_type"]
         code = "import_pdf" if mime_type == "application/pdf" else "import_not_csv"
         raise ServiceError(code, f"The file is {mime_type}, not text. Save it as CSV.")
-    text = INVISIBLE_CHARACTERS.sub("", content.decode(detection["encoding"]))
+    text = INVISIBLE_CHARACTERS.sub("", content.decode(detection["encoding"], "replace"))
     return unicodedata.normalize("NFC", text)
 
 

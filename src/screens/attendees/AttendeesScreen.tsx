@@ -14,9 +14,11 @@ import { useSyncEngine } from '../../sync/SyncEngineContext';
 import { AttendeeActions } from './AttendeeActions';
 import { FILTER_PRESETS } from './attendeeFilter';
 import { AttendeeList } from './AttendeeList';
+import { AttendeesMenu } from './AttendeesMenu';
 
 export function AttendeesScreen({ route }: EventScreenProps<'Attendees'>) {
   const { t } = useTranslation();
+  const isOwner = useEvent().role === 'owner';
   const engine = useSyncEngine();
   const isListComplete = useIsListComplete();
   const hasAttendees = useAttendeeSnapshot().attendees.some(({ deletedAt }) => deletedAt === null);
@@ -25,6 +27,7 @@ export function AttendeesScreen({ route }: EventScreenProps<'Attendees'>) {
   return (
     <Screen
       title={t('attendees.title')}
+      headerAction={isOwner && hasAttendees && <AttendeesMenu />}
       footer={!isEmpty && <AttendeeActions />}
       isScrollable={!hasAttendees}
       onRefresh={() => engine.syncNow()}
