@@ -115,11 +115,21 @@ function findSimilarEntries(entries: readonly SearchEntry[], word: string): Sear
     }
   }
   const fuse = new Fuse([...entriesByWord.keys()], { threshold: 0.4, ignoreLocation: true });
-  return [...new Set(fuse.search(word).flatMap(({ item }) => entriesByWord.get(item) ?? []))];
+  const similarWords = [...listTranspositions(word), ...fuse.search(word).map(({ item }) => item)];
+  return [...new Set(similarWords.flatMap(item => entriesByWord.get(item) ?? []))];
+}
+
+/** fuse.js counts two swapped letters as two errors, which is too many for a short name. */
+function listTranspositions(word: string): string[] {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, index) => word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2),
+  );
 }
 
 function splitQuery(query: string): string[] {
-  const text = normalizeText(query);
+  // Chinese, Japanese and Korean names are typed without a space, so each character is a word.
+  const text = normalizeText(query.replace(/[\u3040-\u9fff\uac00-\ud7af]/g, ' $& '));
   // A phone number is stored in E.164, without its spaces and its national prefix 0.
   const isPhoneNumber = /^[\d\s]+$/.test(text);
   const words = isPhoneNumber ? [text.replace(/\s/g, '').replace(/^0+/, '')] : text.split(/\s+/);

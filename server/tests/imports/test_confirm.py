@@ -42,7 +42,7 @@ def call_in_thread(function):
 
 
 def run_during_import(monkeypatch, function):
-    """Run `function` in another transaction, after the import's first attempt has written its rows."""
+    """Run `function` in another transaction, once the first attempt has written its rows."""
     pending_functions = [function]
     record_payments = services.record_import_payments
 
@@ -188,8 +188,10 @@ def test_export_imports_into_a_new_event_unchanged(event, owner_client, vip):
 
     confirm_import(owner_client, new_event, base64.b64decode(file["contentBase64"]))
 
-    fields = "first_name last_name email phone company staff_note ticket_type__name".split()
-    assert set(new_event.attendees.values_list(*fields)) == set(event.attendees.values_list(*fields))
+    fields = ["first_name", "last_name", "email", "phone", "company", "staff_note", "ticket_type__name"]
+    assert set(new_event.attendees.values_list(*fields)) == set(
+        event.attendees.values_list(*fields)
+    )
 
 
 @pytest.mark.django_db(transaction=True)

@@ -201,5 +201,7 @@ def test_skipped_rows_import_once_corrected(event, owner_client):
 
     result = confirm_import(owner_client, event, skipped_text.replace("@example", "@example.org"))
 
-    assert skipped_text.splitlines()[1] == "Ben,Ruiz,ben@example,,3,The email is not an email address"
+    assert (
+        skipped_text.splitlines()[1] == "Ben,Ruiz,ben@example,,3,The email is not an email address"
+    )
     assert result["createdCount"] == 1

@@ -60,7 +60,9 @@ def parse_upload(
     )
 
 
-def _apply_column_mapping(columns: list[Column], mapping: Mapping[int, ImportField]) -> list[Column]:
+def _apply_column_mapping(
+    columns: list[Column], mapping: Mapping[int, ImportField]
+) -> list[Column]:
     if (last_index := max(mapping, default=0)) >= len(columns):
         raise InvalidFieldError(
             field="columnMapping",

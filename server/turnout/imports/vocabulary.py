@@ -89,6 +89,8 @@ CANCELLED_STATUS_PATTERN = re.compile(
 )
 
 # What people and exports write in an email, phone or company cell that has no value.
-EMPTY_VALUES = frozenset({"-", "--", "—", "–", "n/a", "#n/a", "na", "none", "null", "info requested"})
+EMPTY_VALUES = frozenset(
+    {"-", "--", "—", "–", "n/a", "#n/a", "na", "none", "null", "info requested"}
+)
 NAME_SUFFIXES = _split_words("jr sr ii iii iv phd md esq mba")
 HONORIFICS = _split_words("mr mrs ms miss mx dr prof sir dame rev")

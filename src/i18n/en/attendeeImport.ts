@@ -95,7 +95,8 @@ export const attendeeImport = {
     invited_one: 'If everyone accepts, 1 person won’t get a seat.',
     invited_other: 'If everyone accepts, {{count, number}} people won’t get a seat.',
     registered_one: 'No seat is left for 1 person, who will be added as invited.',
-    registered_other: 'No seats are left for {{count, number}} people, who will be added as invited.',
+    registered_other:
+      'No seats are left for {{count, number}} people, who will be added as invited.',
   },
   markPaid: 'Already paid',
   markPaidHint_one: '1 person has a ticket with a price.',
@@ -122,7 +123,8 @@ export const attendeeImport = {
   skippedCount_one: '1 row was skipped.',
   skippedCount_other: '{{count, number}} rows were skipped.',
   invitedInstead_one: '1 person was added as invited, because no seat was left.',
-  invitedInstead_other: '{{count, number}} people were added as invited, because no seats were left.',
+  invitedInstead_other:
+    '{{count, number}} people were added as invited, because no seats were left.',
   viewAttendees: 'View attendees',
 } as const;
 
@@ -130,7 +132,8 @@ export const attendeeImportErrors = {
   import_empty: 'There’s nobody in this file. Check that it has a row for each person.',
   import_too_large: 'It’s larger than 10 MB. Remove columns you don’t need, or split it in two.',
   import_too_many_rows: 'It has more than {{limit, number}} rows. Split it and import each part.',
-  import_too_many_columns: 'It has more than {{limit, number}} columns. Remove those you don’t need.',
+  import_too_many_columns:
+    'It has more than {{limit, number}} columns. Remove those you don’t need.',
   import_not_csv:
     'It isn’t a CSV file. In Excel, choose File, Save As, CSV UTF-8. In Google Sheets, choose File, Download, CSV. In Numbers, choose File, Export To, CSV.',
   import_pdf:

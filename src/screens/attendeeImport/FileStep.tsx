@@ -97,7 +97,11 @@ export function FileStep({ onUploaded }: { onUploaded(upload: Upload): void }) {
       )}
       <Touchable disabled={!isOnline} onPress={() => chooseFile.run()} style={styles.target}>
         <View style={styles.targetIcon}>
-          {isReading ? <ActivityIndicator size={32} /> : <IconWell name="file-up" tone="light" size={56} />}
+          {isReading ? (
+            <ActivityIndicator size={32} />
+          ) : (
+            <IconWell name="file-up" tone="light" size={56} />
+          )}
         </View>
         <Text variant="header" align="center">
           {isReading ? t('attendeeImport.reading', attempt) : t('attendeeImport.pickTitle')}

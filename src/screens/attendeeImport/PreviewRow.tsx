@@ -10,7 +10,11 @@ import { joinDetails } from '../../i18n/formatText';
 import { useEvent } from '../../navigation/EventContext';
 import { OUTCOME_TONES } from './OutcomeTabs';
 
-const OUTCOME_ICONS = { valid: 'circle-check', duplicate: 'copy', invalid: 'circle-alert' } as const;
+const OUTCOME_ICONS = {
+  valid: 'circle-check',
+  duplicate: 'copy',
+  invalid: 'circle-alert',
+} as const;
 
 export function PreviewRow({ row }: { row: ImportRow }) {
   const { t } = useTranslation();

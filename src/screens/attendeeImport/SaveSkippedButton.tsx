@@ -5,7 +5,13 @@ import type { SharedFile } from '../../adapters/types';
 import { Button, type ButtonProps } from '../../components/Button';
 import { useAction } from '../../hooks/useAction';
 
-export function SaveSkippedButton({ file, style }: { file: SharedFile; style?: ButtonProps['style'] }) {
+export function SaveSkippedButton({
+  file,
+  style,
+}: {
+  file: SharedFile;
+  style?: ButtonProps['style'];
+}) {
   const { t } = useTranslation();
   const { shareFile } = useAdapters();
   const save = useAction(() => shareFile(file));

@@ -48,7 +48,9 @@ export function AttendeesMenu() {
   const offlineProps = !isOnline && { isDisabled: true, description: t('common.needsConnection') };
 
   if (exportAction.isRunning) {
-    return <ActivityIndicator aria-label={t('attendees.exporting')} size={24} style={styles.spinner} />;
+    return (
+      <ActivityIndicator aria-label={t('attendees.exporting')} size={24} style={styles.spinner} />
+    );
   }
   return (
     <>
