@@ -418,7 +418,7 @@ paths:
   /events/{eventId}/attendees/{attendeeId}/registration:
     post:
       operationId: eventsAttendeesRegistrationCreate
-      description: Give a seat to an invited or cancelled attendee.
+      description: Give a seat to an invited or cancelled attendee, and send the pass.
       parameters:
       - in: path
         name: attendeeId
@@ -547,6 +547,37 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ResentPass'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/attendees/export:
+    get:
+      operationId: eventsAttendeesExportRetrieve
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/File'
           description: ''
         default:
           description: Error
@@ -822,6 +853,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Event'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/import:
+    post:
+      operationId: eventsImportCreate
+      description: Preview a CSV file, or create its valid rows as attendees, all
+        or none.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportResult'
           description: ''
         default:
           description: Error
@@ -3018,6 +3084,249 @@ components:
       required:
       - date
       - name
+    ImportColumn:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        index:
+          type: integer
+        header:
+          type: string
+        field:
+          enum:
+          - first_name
+          - last_name
+          - full_name
+          - email
+          - phone
+          - company
+          - ticket_type
+          - status
+          - staff_note
+          - null
+          type: string
+          x-spec-enum-id: 76fdf6f1ba7ae835
+          nullable: true
+        samples:
+          type: array
+          items:
+            type: string
+      required:
+      - field
+      - header
+      - index
+      - samples
+    ImportColumnMappingRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        columnIndex:
+          type: integer
+          minimum: 0
+        field:
+          enum:
+          - first_name
+          - last_name
+          - full_name
+          - email
+          - phone
+          - company
+          - ticket_type
+          - status
+          - staff_note
+          type: string
+          x-spec-enum-id: 76fdf6f1ba7ae835
+      required:
+      - columnIndex
+      - field
+    ImportRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        fileName:
+          type: string
+          minLength: 1
+          maxLength: 255
+        contentBase64:
+          type: string
+        dryRun:
+          type: boolean
+        columnMapping:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumnMappingRequest'
+          description: The columns to read. Several may feed one field. Omit it to
+            detect them.
+          maxItems: 500
+        ticketTypeMapping:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportTicketMappingRequest'
+          description: Overrides the matching of ticket types by name.
+          maxItems: 200
+        defaultTicketTypeId:
+          type: string
+          format: uuid
+          description: For rows with no matched ticket type. Defaults to the first.
+        status:
+          enum:
+          - invited
+          - registered
+          type: string
+          x-spec-enum-id: e7b6d664e0a25c14
+          description: Defaults to invited. Registered rows beyond the seats left
+            are invited.
+        markPaid:
+          type: boolean
+          description: Records a payment made elsewhere for each priced row.
+        sendInvitations:
+          type: boolean
+          description: Sends invited rows an invitation, and registered rows a pass.
+      required:
+      - contentBase64
+      - dryRun
+      - fileName
+    ImportResult:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        rowCount:
+          type: integer
+          description: The sum of the next three counts.
+        validCount:
+          type: integer
+        duplicateCount:
+          type: integer
+        invalidCount:
+          type: integer
+        createdCount:
+          type: integer
+        overCapacityCount:
+          type: integer
+          description: Valid rows with no seat left.
+        pricedCount:
+          type: integer
+          description: Valid rows with a priced ticket type.
+        headerRowNumber:
+          type: integer
+          nullable: true
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+        ticketNames:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportTicketName'
+        defaultTicketTypeId:
+          type: string
+          format: uuid
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRow'
+        skippedFile:
+          allOf:
+          - $ref: '#/components/schemas/File'
+          nullable: true
+      required:
+      - columns
+      - createdCount
+      - defaultTicketTypeId
+      - duplicateCount
+      - headerRowNumber
+      - invalidCount
+      - overCapacityCount
+      - pricedCount
+      - rowCount
+      - rows
+      - skippedFile
+      - ticketNames
+      - validCount
+    ImportRow:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        number:
+          type: integer
+          description: The row number that a spreadsheet shows.
+        name:
+          type: string
+        contact:
+          type: string
+          nullable: true
+        ticketTypeId:
+          type: string
+          format: uuid
+        outcome:
+          enum:
+          - valid
+          - duplicate
+          - invalid
+          type: string
+          x-spec-enum-id: edaf66413cea0078
+        reason:
+          enum:
+          - cancelled
+          - missing_name
+          - missing_contact
+          - invalid_email
+          - invalid_phone
+          - short_phone
+          - rounded_phone
+          - local_phone
+          - long_text
+          - known_email
+          - known_phone
+          - repeated_email
+          - repeated_phone
+          - null
+          type: string
+          x-spec-enum-id: 6d2395c531e1255a
+          nullable: true
+        value:
+          type: string
+          description: The cell that caused the skip, or the number of the row that
+            this one repeats.
+      required:
+      - contact
+      - name
+      - number
+      - outcome
+      - reason
+      - ticketTypeId
+      - value
+    ImportTicketMappingRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          description: A value of the file's ticket type column, in any case.
+        ticketTypeId:
+          type: string
+          format: uuid
+      required:
+      - name
+      - ticketTypeId
+    ImportTicketName:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        name:
+          type: string
+        rowCount:
+          type: integer
+        ticketTypeId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null takes the default.
+      required:
+      - name
+      - rowCount
+      - ticketTypeId
     Lead:
       type: object
       description: Base of the serializers that have no model.

@@ -15,6 +15,7 @@ from tests.imports.support import (
     post_import,
     preview_import,
 )
+from turnout.attendees.exports import COLUMNS
 from turnout.attendees.services import register_attendee
 from turnout.imports import services
 from turnout.messaging.models import Message
@@ -188,7 +189,7 @@ def test_export_imports_into_a_new_event_unchanged(event, owner_client, vip):
 
     confirm_import(owner_client, new_event, base64.b64decode(file["contentBase64"]))
 
-    fields = ["first_name", "last_name", "email", "phone", "company", "staff_note", "ticket_type__name"]
+    fields = COLUMNS.values()
     assert set(new_event.attendees.values_list(*fields)) == set(
         event.attendees.values_list(*fields)
     )
