@@ -1,6 +1,6 @@
 """Times and venues as attendees read them in pages, emails and PDFs."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from turnout.events.models import Event
 
@@ -11,6 +11,15 @@ def format_event_schedule(event: Event) -> str:
     end = event.ends_at.astimezone(event.zone)
     end_text = f"{end:%H:%M}" if end.date() == start.date() else _format_day_and_time(end)
     return f"{_format_day_and_time(start)} – {end_text} {format_zone_name(event.time_zone)}"
+
+
+def format_event_dates(event: Event) -> str:
+    """Return the first day in full, and the last day too if the event lasts 24 hours or more."""
+    start = event.starts_at.astimezone(event.zone)
+    end = event.ends_at.astimezone(event.zone)
+    if end - start < timedelta(days=1):
+        return f"{start:%A} {start.day} {start:%B %Y}"
+    return f"{start.day} {start:%B} – {end.day} {end:%B %Y}"
 
 
 def format_zone_name(time_zone: str) -> str:

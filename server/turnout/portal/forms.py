@@ -3,11 +3,12 @@ from typing import Any
 from django import forms
 from django.http import QueryDict
 
-from turnout.attendees.contacts import MAX_EMAIL_LENGTH, parse_phone
+from turnout.attendees.contacts import MAX_EMAIL_LENGTH, parse_email, parse_phone
 from turnout.events.models import Event
 from turnout.portal.registration import TicketOffer
 
 INVALID_EMAIL_MESSAGE = "Enter an email address like name@example.com."
+UNAVAILABLE_TICKET_MESSAGE = "That ticket is no longer available. Choose another one."
 
 
 def _build_input(autocomplete: str, **attributes: str) -> forms.TextInput:
@@ -23,14 +24,16 @@ class EmailForm(forms.Form):
     )
 
     def clean_email(self) -> str:
-        return str(self.cleaned_data["email"]).lower()
+        if email := parse_email(self.cleaned_data["email"]):
+            return email
+        raise forms.ValidationError(INVALID_EMAIL_MESSAGE)
 
 
 class RegistrationForm(EmailForm):
     ticket_type_id = forms.ChoiceField(
         error_messages={
             "required": "Choose a ticket.",
-            "invalid_choice": "That ticket is no longer available. Choose another one.",
+            "invalid_choice": UNAVAILABLE_TICKET_MESSAGE,
         }
     )
     first_name = forms.CharField(

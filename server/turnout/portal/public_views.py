@@ -10,10 +10,10 @@ from django.urls import reverse
 from django.utils.cache import add_never_cache_headers
 from django.views import View
 
-from turnout.core.errors import ConflictError, RateLimitError
+from turnout.core.errors import RateLimitError, ServiceError
 from turnout.events.models import Event
 from turnout.portal import registration
-from turnout.portal.forms import EmailForm, RegistrationForm
+from turnout.portal.forms import UNAVAILABLE_TICKET_MESSAGE, EmailForm, RegistrationForm
 from turnout.portal.services import SEAT_HOLD_MINUTES
 
 
@@ -59,8 +59,8 @@ class EventPageView(PublicPageView):
         except RateLimitError as error:
             _add_rate_limit_error(form, error)
             return self._render_form(form, offers, status=error.status_code)
-        except ConflictError as error:
-            form.add_error("ticket_type_id", "That ticket has just sold out. Choose another one.")
+        except ServiceError as error:
+            form.add_error("ticket_type_id", UNAVAILABLE_TICKET_MESSAGE)
             current_offers = registration.list_ticket_offers(self.event)
             return self._render_form(form, current_offers, status=error.status_code)
         return self.redirect_to_confirmation(reason="payment" if ticket_type.is_priced else "pass")

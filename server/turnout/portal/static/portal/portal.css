@@ -120,6 +120,9 @@ hr {
     gap: 24px;
     max-width: 60rem;
   }
+  .page.wide .narrow-only {
+    display: none;
+  }
 }
 .page-header {
   display: flex;
@@ -312,6 +315,7 @@ hr {
   align-items: center;
   gap: 12px;
   min-height: 52px;
+  padding: 10px 0;
   color: var(--text);
   font-weight: 600;
   text-decoration: none;

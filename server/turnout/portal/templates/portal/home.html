@@ -16,10 +16,14 @@
   </div>
 
   <div class="stack">
-    {% if attendance.has_online_access and attendance.state != "virtual" and event.status == "live" %}
+    {% if attendance.has_online_access and attendance.state != "virtual" %}
       <section class="card stack">
-        {% include "portal/_fact.html" with icon="video" title="Also live online" text=attendee.ticket_type.is_virtual|yesno:"Joining accepts your invitation.,Joining online doesn’t use up your pass." %}
-        {% include "portal/_join_form.html" with button_class="outlined" %}
+        {% if event.status != "live" %}
+          {% include "portal/_fact.html" with icon="video" title="Online on the day" text="A Join button appears here when the event opens." %}
+        {% else %}
+          {% include "portal/_fact.html" with icon="video" title="Open online" text=attendee.holds_seat|yesno:"Joining doesn’t use up your pass.,Joining accepts your invitation." %}
+          {% include "portal/_join_form.html" with button_class="outlined" %}
+        {% endif %}
       </section>
     {% endif %}
 

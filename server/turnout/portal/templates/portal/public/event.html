@@ -1,5 +1,5 @@
 {% extends "portal/base.html" %}
-{% load lucide portal tz %}
+{% load lucide portal %}
 
 {% block head %}
   <meta name="description" content="{{ event.description|default:event.name|truncatechars:160 }}">
@@ -13,18 +13,19 @@
   <article class="ticket">
     {% render_cover event %}
     <div class="event-facts">
-      {% timezone event.zone %}
-        {% include "portal/_fact.html" with icon="calendar" title=event.starts_at|date:"l j F Y" text=None %}
-      {% endtimezone %}
+      {% include "portal/_fact.html" with icon="calendar" title=event|format_event_dates %}
       {% if event.format != "virtual" %}
         {% include "portal/_fact.html" with icon="map-pin" title=event.venue_name text=event.venue_address %}
       {% endif %}
       {% if event.format != "in_person" %}
-        {% include "portal/_fact.html" with icon="video" title="Online" text="You get a personal link when you register." %}
+        {% include "portal/_fact.html" with icon="video" title="Online" text="Join with your personal link" %}
         {% include "portal/_viewer_time.html" %}
       {% endif %}
       {% if event.owner.display_name %}
         {% include "portal/_fact.html" with icon="user-round" title=event.owner.display_name text="Organizer" %}
+      {% endif %}
+      {% if not is_sold_out and event.description|length > 300 %}
+        <a class="button narrow-only" href="#register">Get a ticket</a>
       {% endif %}
     </div>
     {% if event.description %}
@@ -53,7 +54,7 @@
     {% endif %}
     <div class="link-list">
       {% url "public-link" event.id as link_url %}
-      {% include "portal/_link_row.html" with icon="mail" label="Already registered? Get your link" url=link_url %}
+      {% include "portal/_link_row.html" with icon="mail" label="Already registered?" url=link_url %}
     </div>
   </div>
 {% endblock %}

@@ -9,7 +9,11 @@
     </div>
   {% endif %}
   <div class="ticket-action" data-after-opening {% if event.status != "live" %}hidden{% endif %}>
-    <p class="chip success">{% lucide "radio" aria_hidden="true" %}Open now</p>
+    {% if attendance.is_before_end %}
+      <p class="chip success">{% lucide "radio" aria_hidden="true" %}Open now</p>
+    {% else %}
+      <p class="chip">{% lucide "clock" aria_hidden="true" %}Past its scheduled end</p>
+    {% endif %}
     {% include "portal/_join_form.html" %}
     <p class="secondary">If you drop out, come back here to join again.</p>
   </div>
