@@ -37,6 +37,7 @@ export function defineStack(extraPortOffset: number, databaseSuffix: string): St
 
 export const DEV_STACK = defineStack(0, '');
 export const E2E_STACK = defineStack(1, '_e2e');
+export const BENCHMARK_STACK = defineStack(2, '_benchmark');
 
 export function buildServerEnvironment(stack: Stack): NodeJS.ProcessEnv {
   return {

@@ -1,6 +1,6 @@
 import { httpClient } from '../../src/api/client';
 import { queryClient } from '../../src/api/queryClient';
-import type { Event } from '../../src/api/types';
+import type { Event, Schemas } from '../../src/api/types';
 import { startSession, useSessionStore } from '../../src/stores/session';
 import { previewAdapters } from '../adapters';
 import { renderQrImage } from '../adapters/qrImage';
@@ -19,8 +19,11 @@ export const previewControls = {
   async signIn(email: string, displayName?: string): Promise<void> {
     const { deviceId } = useSessionStore.getState();
     const { data } = await httpClient.post('/dev/logins', { email, displayName, deviceId });
-    await startSession(previewAdapters.keychain, data);
+    await previewControls.startSession(data);
   },
+
+  startSession: (session: Schemas['AuthSession']) =>
+    startSession(previewAdapters.keychain, session),
 
   /** Holds an image in front of the camera, or removes it for null. */
   showImage(imageUrl: string | null): void {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { fetchApi } from '../../dev/fetchApi';
 import { E2E_STACK } from '../../dev/stack';
 import type { HttpMethod, PathWith, RequestOf, ResponseOf } from '../../src/api/routeTypes';
 import type { Attendee, Event, Schemas } from '../../src/api/types';
@@ -60,23 +61,12 @@ export class Account {
     return new Account(email, displayName, (await response.json()).token);
   }
 
-  async call<Method extends HttpMethod, Path extends PathWith<Method>>(
+  call<Method extends HttpMethod, Path extends PathWith<Method>>(
     method: Method,
     pathTemplate: Path,
     request: RequestOf<Method, Path>,
   ): Promise<ResponseOf<Method, Path>> {
-    const { path, query, body } = request as Record<string, Record<string, string> | undefined>;
-    const url = pathTemplate.replace(/{(\w+)}/g, (_, name) => path?.[name] ?? '');
-    const response = await fetch(`${API_URL}${url}?${new URLSearchParams(query)}`, {
-      method: method.toUpperCase(),
-      headers: { Authorization: `Bearer ${this.token}`, 'Content-Type': 'application/json' },
-      body: JSON.stringify(body),
-    });
-    const text = await response.text();
-    if (!response.ok) {
-      throw new Error(`${method} ${url} returned ${response.status}: ${text}`);
-    }
-    return JSON.parse(text || 'null');
+    return fetchApi({ url: API_URL, token: this.token }, method, pathTemplate, request);
   }
 
   createDraft(fields: Partial<Schemas['EventInputRequest']> = {}): Promise<Event> {

@@ -11,8 +11,8 @@ from turnout.core.errors import ConflictError, RateLimitError
 from turnout.core.exports import build_csv_name, render_csv
 from turnout.core.jobs import claim_due_jobs, get_retry_delay
 from turnout.core.mail import build_email
-from turnout.messaging.daily_limit import consume_daily_send
 from turnout.events.models import CLOSING_DELAY
+from turnout.messaging.daily_limit import consume_daily_send
 from turnout.sponsors.exports import LEAD_HEADER, build_lead_rows
 from turnout.sponsors.models import Lead, LeadDelivery, Sponsor
 from turnout.sponsors.selectors import IS_SHAREABLE, list_sponsor_leads
