@@ -1,0 +1,38 @@
+from typing import NamedTuple, TypeVar
+from uuid import UUID
+
+from django.db.models import Manager, Model
+
+from turnout.agenda.models import Announcement, Session, Speaker
+from turnout.core.errors import NotFoundError
+from turnout.events.models import Event
+
+LISTED_ANNOUNCEMENT_COUNT = 50
+
+ItemT = TypeVar("ItemT", bound=Model)
+
+
+class Agenda(NamedTuple):
+    sessions: list[Session]
+    speakers: list[Speaker]
+    announcements: list[Announcement]
+
+
+def get_agenda(event: Event) -> Agenda:
+    return Agenda(
+        sessions=list_sessions(event),
+        speakers=list(event.speakers.all()),
+        announcements=list(event.announcements.all()[:LISTED_ANNOUNCEMENT_COUNT]),
+    )
+
+
+def list_sessions(event: Event) -> list[Session]:
+    return list(event.sessions.prefetch_related("speakers"))
+
+
+def get_agenda_item(items: Manager[ItemT], item_id: UUID) -> ItemT:
+    """Return one of an event's sessions, speakers or announcements."""
+    item = items.filter(pk=item_id).first()
+    if item is None:
+        raise NotFoundError("not_found", f"{items.model.__name__} {item_id} was not found.")
+    return item
