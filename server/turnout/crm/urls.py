@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from turnout.crm import views
+
+urlpatterns = [
+    path("events/<uuid:event_id>/crm", views.CrmStatusView.as_view()),
+    path("events/<uuid:event_id>/crm/retry", views.CrmRetryView.as_view()),
+]
