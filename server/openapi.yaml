@@ -208,6 +208,105 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /events/{eventId}/agenda:
+    get:
+      operationId: eventsAgendaRetrieve
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Agenda'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/announcements:
+    post:
+      operationId: eventsAnnouncementsCreate
+      description: Post to the team, attendee pages, opted-in devices and, with `toSignage`,
+        displays.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AnnouncementInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Announcement'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/announcements/{announcementId}:
+    delete:
+      operationId: eventsAnnouncementsDestroy
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: announcementId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /events/{eventId}/archive:
     post:
       operationId: eventsArchiveCreate
@@ -824,6 +923,65 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/EventContent'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/crm:
+    get:
+      operationId: eventsCrmRetrieve
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CrmStatus'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/crm/retry:
+    post:
+      operationId: eventsCrmRetryCreate
+      description: Retry each delivery whose last attempt failed.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CrmStatus'
           description: ''
         default:
           description: Error
@@ -1621,6 +1779,282 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /events/{eventId}/sessions:
+    post:
+      operationId: eventsSessionsCreate
+      description: Add a session. It may overlap another one in the same room.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SessionInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/sessions/{sessionId}:
+    patch:
+      operationId: eventsSessionsPartialUpdate
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSessionInputRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: eventsSessionsDestroy
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/signage:
+    get:
+      operationId: eventsSignageRetrieve
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Signage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/signage/revoke:
+    post:
+      operationId: eventsSignageRevokeCreate
+      description: Replace the display link, and close the displays that use the old
+        one.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Signage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/speakers:
+    post:
+      operationId: eventsSpeakersCreate
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SpeakerInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Speaker'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/speakers/{speakerId}:
+    patch:
+      operationId: eventsSpeakersPartialUpdate
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: speakerId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSpeakerInputRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Speaker'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: eventsSpeakersDestroy
+      description: Delete the speaker and their photo. Their sessions stay.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: speakerId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /events/{eventId}/sponsors:
     get:
       operationId: eventsSponsorsList
@@ -2156,6 +2590,65 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    Agenda:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        sessions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Session'
+          description: Ordered by start time.
+        speakers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Speaker'
+          description: Ordered by name.
+        announcements:
+          type: array
+          items:
+            $ref: '#/components/schemas/Announcement'
+          description: The latest 50, latest first.
+      required:
+      - announcements
+      - sessions
+      - speakers
+    Announcement:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        text:
+          type: string
+        toSignage:
+          type: boolean
+        postedAt:
+          type: string
+          format: date-time
+      required:
+      - eventId
+      - id
+      - postedAt
+      - text
+      - toSignage
+    AnnouncementInputRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 280
+        toSignage:
+          type: boolean
+          default: true
+      required:
+      - text
     Attendee:
       type: object
       description: Base of the serializers that have no model.
@@ -2668,6 +3161,85 @@ components:
       required:
       - attendee
       - registeredAt
+    CrmDelivery:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - attendees.updated
+          - leads.updated
+          type: string
+          x-spec-enum-id: 36ebee4b78b4fe19
+        recordCount:
+          type: integer
+        status:
+          enum:
+          - pending
+          - delivered
+          - failed
+          type: string
+          x-spec-enum-id: 99733768b07b9048
+        failureReason:
+          enum:
+          - unreachable
+          - timeout
+          - refused
+          - null
+          type: string
+          x-spec-enum-id: f527b98fcc206951
+          nullable: true
+          description: Why the last attempt failed.
+        createdAt:
+          type: string
+          format: date-time
+        deliveredAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - createdAt
+      - deliveredAt
+      - failureReason
+      - id
+      - recordCount
+      - status
+      - type
+    CrmStatus:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        isConfigured:
+          type: boolean
+          description: Whether the operator has set up a CRM.
+        hasUnqueuedChanges:
+          type: boolean
+        deliveredCount:
+          type: integer
+        pendingCount:
+          type: integer
+        failedCount:
+          type: integer
+        lastDeliveredAt:
+          type: string
+          format: date-time
+          nullable: true
+        deliveries:
+          type: array
+          items:
+            $ref: '#/components/schemas/CrmDelivery'
+          description: 'At most 20: those with a failure first, then the latest.'
+      required:
+      - deliveredCount
+      - deliveries
+      - failedCount
+      - hasUnqueuedChanges
+      - isConfigured
+      - lastDeliveredAt
+      - pendingCount
     CurrencyOption:
       type: object
       description: Base of the serializers that have no model.
@@ -4216,6 +4788,60 @@ components:
         notifyAttendees:
           type: boolean
           description: Tell attendees when the time or the venue changes.
+    PatchedSessionInputRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        description:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 1000
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        room:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 60
+        speakerIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 12
+    PatchedSpeakerInputRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        headline:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 120
+        bio:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 1000
+        photoBase64:
+          type: string
+          nullable: true
+          minLength: 1
+          description: A JPEG, PNG or WebP image of at most 10 MB. Null removes the
+            photo.
     PaymentSettings:
       type: object
       description: Base of the serializers that have no model.
@@ -4676,6 +5302,74 @@ components:
           x-spec-enum-id: a718e613965537ee
       required:
       - channel
+    Session:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        description:
+          type: string
+          nullable: true
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        room:
+          type: string
+          nullable: true
+        speakerIds:
+          type: array
+          items:
+            type: string
+          readOnly: true
+      required:
+      - description
+      - endsAt
+      - id
+      - room
+      - speakerIds
+      - startsAt
+      - title
+    SessionInputRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        description:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 1000
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        room:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 60
+        speakerIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 12
+      required:
+      - endsAt
+      - startsAt
+      - title
     SetupOptions:
       type: object
       description: Base of the serializers that have no model.
@@ -4702,6 +5396,19 @@ components:
           maxLength: 254
       required:
       - email
+    Signage:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        displayUrl:
+          type: string
+          nullable: true
+          description: Null without signageEnabled.
+        isFeedConfigured:
+          type: boolean
+      required:
+      - displayUrl
+      - isFeedConfigured
     SkippedCount:
       type: object
       description: Base of the serializers that have no model.
@@ -4725,6 +5432,57 @@ components:
       required:
       - count
       - reason
+    Speaker:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        headline:
+          type: string
+          nullable: true
+        bio:
+          type: string
+          nullable: true
+        photoUrl:
+          type: string
+          nullable: true
+          description: Relative to the server's origin.
+      required:
+      - bio
+      - headline
+      - id
+      - name
+      - photoUrl
+    SpeakerInputRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        headline:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 120
+        bio:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 1000
+        photoBase64:
+          type: string
+          nullable: true
+          minLength: 1
+          description: A JPEG, PNG or WebP image of at most 10 MB. Null removes the
+            photo.
+      required:
+      - name
     Sponsor:
       type: object
       description: Base of the serializers that have no model.

@@ -1,10 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import React, { type ComponentType } from 'react';
+import React, { type ComponentType, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEvents } from '../api/events';
 import type { Event } from '../api/types';
 import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
+import { PushBanner } from '../push/PushBanner';
+import { PushGatewayContext } from '../push/PushGateway';
+import { SocketPushGateway } from '../push/SocketPushGateway';
+import { AgendaUpdater } from '../screens/agenda/AgendaUpdater';
 import { EventContext, EventSocketContext } from './EventContext';
 import { eventScreens } from './eventScreens';
 import type { RootScreenProps } from './types';
@@ -12,29 +17,46 @@ import { useEventConnection } from './useEventConnection';
 
 const Stack = createNativeStackNavigator();
 
-/** The stack of one event. It provides the event and its socket to each of its screens. */
+/** The stack of one event. It provides the event, its socket and the push gateway to its screens. */
 export function EventNavigator({ route }: RootScreenProps<'Event'>) {
   const event = useEvents().data?.find(({ id }) => id === route.params.eventId);
   return event ? <EventStack key={event.id} event={event} /> : <EventUnavailableScreen />;
 }
 
 function EventStack({ event }: { event: Event }) {
+  const navigation = useNavigation();
   const socket = useEventConnection(event);
+  const pushGateway = useMemo(() => new SocketPushGateway(socket), [socket]);
+
+  function openAnnouncements(): void {
+    navigation.navigate('Event', {
+      eventId: event.id,
+      screen: 'Agenda',
+      params: { tab: 'announcements' },
+    });
+  }
+
   return (
     <EventContext value={event}>
       <EventSocketContext value={socket}>
-        <Stack.Navigator
-          initialRouteName={event.role === 'sponsor_rep' ? 'LeadScanner' : 'EventHub'}
-          screenOptions={{ headerShown: false, freezeOnBlur: true }}
-        >
-          {Object.entries(eventScreens).map(([name, { component, roles }]) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              component={roles.includes(event.role) ? (component as ComponentType) : NoAccessScreen}
-            />
-          ))}
-        </Stack.Navigator>
+        <PushGatewayContext value={pushGateway}>
+          <Stack.Navigator
+            initialRouteName={event.role === 'sponsor_rep' ? 'LeadScanner' : 'EventHub'}
+            screenOptions={{ headerShown: false, freezeOnBlur: true }}
+          >
+            {Object.entries(eventScreens).map(([name, { component, roles }]) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={
+                  roles.includes(event.role) ? (component as ComponentType) : NoAccessScreen
+                }
+              />
+            ))}
+          </Stack.Navigator>
+          <AgendaUpdater />
+          <PushBanner onOpen={openAnnouncements} />
+        </PushGatewayContext>
       </EventSocketContext>
     </EventContext>
   );
