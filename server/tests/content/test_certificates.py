@@ -115,7 +115,7 @@ def test_sample_link_expires(client, event, owner_client):
 
 @pytest.mark.parametrize(
     ("duration_hours", "expected"),
-    [(2, "11 March 2027"), (16, "11 March 2027"), (17, "11 – 12 March 2027")],
+    [(2, "11 March 2027"), (16, "11 March 2027"), (17, "11 March 2027 to 12 March 2027")],
 )
 def test_dates_are_in_the_events_zone(duration_hours, expected):
     starts_at = datetime(2027, 3, 10, 23, tzinfo=UTC)
@@ -123,4 +123,4 @@ def test_dates_are_in_the_events_zone(duration_hours, expected):
 
     text = format_event_dates(Event(starts_at=starts_at, ends_at=ends_at, time_zone="Asia/Tokyo"))
 
-    assert " ".join(text.split()) == expected
+    assert text == expected

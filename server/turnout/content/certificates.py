@@ -4,7 +4,6 @@ import math
 from datetime import timedelta
 from io import BytesIO
 
-from babel.dates import format_date, format_interval
 from reportlab.graphics import renderPDF
 from reportlab.graphics.shapes import Drawing
 from reportlab.graphics.svgpath import SvgPath
@@ -53,9 +52,7 @@ def format_event_dates(event: Event) -> str:
     first_day = event.starts_at.astimezone(event.zone).date()
     # An event that ends at midnight does not extend into the next day.
     last_day = (event.ends_at - timedelta(microseconds=1)).astimezone(event.zone).date()
-    if first_day == last_day:
-        return format_date(first_day, "long", locale="en_GB")
-    return format_interval(first_day, last_day, "yMMMMd", locale="en_GB")
+    return " to ".join(f"{day.day} {day:%B %Y}" for day in sorted({first_day, last_day}))
 
 
 def _draw_frame(canvas: Canvas, event: Event) -> None:
