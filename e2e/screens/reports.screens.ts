@@ -53,7 +53,13 @@ test('reports of a live virtual event', async ({ phone, secondPhone, organizer }
   await capture(phone.page, 'reports-virtual', { height: 1650 });
 });
 
-test('reports with no data, while loading and after a failure', async ({ phone }) => {
+test('reports with no data', async ({ phone }) => {
+  await phone.openEvent(SEED.organizerEmail, SEED.draftEventName);
+  await openReports(phone);
+  await capture(phone.page, 'reports-empty', { height: 1400 });
+});
+
+test('reports while loading and after a failure', async ({ phone }) => {
   await phone.page.route('**/reports', route => route.abort());
   await phone.openEvent(SEED.organizerEmail, SEED.draftEventName);
   await phone.press(/^Reports/);
@@ -62,8 +68,4 @@ test('reports with no data, while loading and after a failure', async ({ phone }
   await phone.page.route('**/reports', () => undefined);
   await phone.press('Try again');
   await capture(phone.page, 'reports-loading');
-  await phone.page.unrouteAll();
-  await phone.openEvent(SEED.organizerEmail, SEED.draftEventName);
-  await openReports(phone);
-  await capture(phone.page, 'reports-empty', { height: 1400 });
 });

@@ -5,7 +5,9 @@ from tests.factories import create_attendee
 
 def submit_survey(attendee, score=9, answers=None):
     """Post the attendee's survey form. `answers` maps a question's id to its value."""
-    return Client().post(f"/p/{attendee.portal_token}/survey", {"nps_score": score, **(answers or {})})
+    return Client().post(
+        f"/p/{attendee.portal_token}/survey", {"nps_score": score, **(answers or {})}
+    )
 
 
 def submit_scores(event, scores):

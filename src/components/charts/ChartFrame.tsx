@@ -57,7 +57,7 @@ export function ChartFrame(props: ChartFrameProps) {
   const selectedIndex = touchedIndex === null ? null : Math.min(touchedIndex, lastIndex);
   const description = selectedIndex === null ? null : points[selectedIndex]?.description;
 
-  const y = scaleLinear([0, Math.max(maxValue, 1)], [height - 1, TOP_PADDING]).nice(Y_TICK_COUNT);
+  const y = scaleLinear([0, Math.max(maxValue, 1)], [height - 1, TOP_PADDING]).nice();
   const yTicks = y.ticks(Y_TICK_COUNT).filter(Number.isInteger);
   const left = (formatCount(yTicks.at(-1) ?? 0).length + 1) * DIGIT_WIDTH;
   const domain = isBanded ? [-0.5, lastIndex + 0.5] : [0, Math.max(lastIndex, 1)];
@@ -115,7 +115,14 @@ export function ChartFrame(props: ChartFrameProps) {
           <View style={[StyleSheet.absoluteFill, styles.drawing]}>
             <Svg width={width} height={height + RIGHT_PADDING}>
               {yTicks.map(tick => (
-                <Line key={tick} x1={left} x2={width} y1={y(tick)} y2={y(tick)} stroke={colors.border} />
+                <Line
+                  key={tick}
+                  x1={left}
+                  x2={width}
+                  y1={y(tick)}
+                  y2={y(tick)}
+                  stroke={colors.border}
+                />
               ))}
               {props.children({ getX: x, y, step: x(1) - x(0), selectedIndex })}
             </Svg>
@@ -157,7 +164,12 @@ function positionXLabel(center: number, bounds: [number, number] | null): LabelP
   return { left: center - X_LABEL_WIDTH / 2, align: 'center' };
 }
 
-function AxisLabel({ left, top, align, children }: LabelPosition & { top: number; children: ReactNode }) {
+function AxisLabel({
+  left,
+  top,
+  align,
+  children,
+}: LabelPosition & { top: number; children: ReactNode }) {
   return (
     <Text
       variant="caption"

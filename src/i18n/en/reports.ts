@@ -12,6 +12,7 @@ export const reports = {
   nobodyRegistered: 'Nobody has registered',
   absent: { live: 'Not here yet', ended: 'No-shows' },
   absentByMode: '{{online, number}} online, {{venue, number}} venue',
+  absentShare: '{{percent}} of registered',
   place: { in_person: 'At the venue', virtual: 'Online' },
   registrations: {
     title: 'Registrations',
@@ -100,7 +101,8 @@ export const reports = {
       'The busiest 15 minutes began on {{day}} at {{time}}, when {{count, number}} people arrived.',
     beforeStart: '{{percent}} of attendees arrived before the start.',
     registrationDay: '{{day}} was the best day for registrations, with {{count, number}}.',
-    ticketGap: '{{highName}} tickets had the best turnout ({{high}}), and {{lowName}} the lowest ({{low}}).',
+    ticketGap:
+      '{{highName}} tickets had the best turnout ({{high}}), and {{lowName}} the lowest ({{low}}).',
     walkIns_one: '1 person registered at the door.',
     walkIns_other: '{{count, number}} people registered at the door.',
     duplicates_one: '1 scan was of a pass that had already been used.',

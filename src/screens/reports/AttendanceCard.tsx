@@ -71,7 +71,11 @@ export function AttendanceCard({ attendance }: Pick<Report, 'attendance'>) {
       {byMode.length > 1 && (
         <CardGroup title={t('reports.attendance.byMode')}>
           {byMode.map(row => (
-            <RateRow key={row.mode} name={t(`reports.attendance.modeTickets.${row.mode}`)} {...row} />
+            <RateRow
+              key={row.mode}
+              name={t(`reports.attendance.modeTickets.${row.mode}`)}
+              {...row}
+            />
           ))}
         </CardGroup>
       )}
@@ -90,7 +94,10 @@ function RateRow({ name, mode, counts }: Schemas['ReportMode'] & { name: string 
   const hasOnlineJoins = mode === 'in_person' && onlineCount > 0;
   return (
     <BarRow
-      label={joinDetails(name, t('reports.ratio', { count: attendedCount, total: registeredCount }))}
+      label={joinDetails(
+        name,
+        t('reports.ratio', { count: attendedCount, total: registeredCount }),
+      )}
       valueLabel={rate === null ? t('reports.noValue') : formatPercent(rate)}
       value={attendedCount}
       total={registeredCount}

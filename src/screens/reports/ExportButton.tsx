@@ -17,13 +17,21 @@ const PARTS: { part: ReportPart; icon: IconName; hasData(report: Report): boolea
     icon: 'chart-line',
     hasData: ({ registrations }) => registrations.buckets.length > 0,
   },
-  { part: 'arrivals', icon: 'chart-column', hasData: ({ arrivals }) => arrivals.buckets.length > 0 },
+  {
+    part: 'arrivals',
+    icon: 'chart-column',
+    hasData: ({ arrivals }) => arrivals.buckets.length > 0,
+  },
   {
     part: 'attendance',
     icon: 'ticket',
     hasData: ({ attendance }) => attendance.total.registeredCount > 0,
   },
-  { part: 'no_shows', icon: 'user-x', hasData: ({ attendance }) => attendance.total.noShowCount > 0 },
+  {
+    part: 'no_shows',
+    icon: 'user-x',
+    hasData: ({ attendance }) => attendance.total.noShowCount > 0,
+  },
   { part: 'revenue', icon: 'wallet', hasData: ({ revenue }) => revenue.grossCents > 0 },
   { part: 'nps', icon: 'gauge', hasData: ({ nps }) => nps.score !== null },
   { part: 'survey', icon: 'message-square-heart', hasData: ({ nps }) => nps.responseCount > 0 },

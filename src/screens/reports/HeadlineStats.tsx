@@ -55,7 +55,7 @@ export function HeadlineStats({ attendance }: Pick<Report, 'attendance'>) {
                 online: countNoShows('virtual'),
                 venue: countNoShows('in_person'),
               })
-            : t('reports.ratio', { count: noShowCount, total: registeredCount })
+            : t('reports.absentShare', { percent: formatPercent(1 - rate) })
         }
       />
     </Grid>

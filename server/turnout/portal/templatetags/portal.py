@@ -10,7 +10,12 @@ from django.utils.safestring import SafeString, mark_safe
 from turnout.core.covers import get_cover
 from turnout.core.money import format_money
 from turnout.core.qr_codes import render_qr_svg
-from turnout.events.formatting import format_event_dates, format_event_schedule, format_event_time, format_zone_name
+from turnout.events.formatting import (
+    format_event_dates,
+    format_event_schedule,
+    format_event_time,
+    format_zone_name,
+)
 from turnout.events.models import Event
 from turnout.portal.extensions import PortalSection
 
