@@ -1,3 +1,30 @@
-from django.urls import URLPattern
+"""The checkout page of the fake payment provider."""
 
-urlpatterns: list[URLPattern] = []
+import httpx
+from django.conf import settings
+from django.http import Http404, HttpRequest, HttpResponse
+from django.shortcuts import redirect, render
+from django.urls import path
+
+from tests.fakes.payments import build_webhook, finish_checkout, load_checkout
+from turnout.core.money import format_money
+from turnout.payments.provider import Outcome
+
+OFFERED_OUTCOMES = (Outcome.SUCCEEDED, Outcome.FAILED, Outcome.PROCESSING, Outcome.EXPIRED)
+
+
+def handle_checkout(request: HttpRequest, provider_ref: str) -> HttpResponse:
+    checkout = load_checkout(provider_ref)
+    if checkout is None:
+        raise Http404
+    if request.POST.get("outcome") not in OFFERED_OUTCOMES:
+        amount = format_money(checkout.amount_cents, checkout.currency)
+        return render(request, "dev/checkout.html", {"checkout": checkout, "amount": amount})
+
+    body, headers = build_webhook(finish_checkout(checkout, Outcome(request.POST["outcome"])))
+    webhook_url = f"{settings.PUBLIC_URL}/payments/webhook"
+    httpx.post(webhook_url, content=body, headers=headers, timeout=30).raise_for_status()
+    return redirect(checkout.return_url)
+
+
+urlpatterns = [path("dev/checkout/<slug:provider_ref>", handle_checkout)]

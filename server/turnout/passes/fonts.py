@@ -30,6 +30,7 @@ SHAPING_FEATURES = {"kern": True, "liga": True}
 LINE_HEIGHT = 1.22
 BASELINE_OFFSET = 0.97
 MIN_FONT_SIZE = 5
+MIN_UNBROKEN_FONT_SIZE = 8
 SHRINK_FACTOR = 0.94
 REPLACEMENT_CHARACTER = "\N{REPLACEMENT CHARACTER}"
 
@@ -97,7 +98,7 @@ def fit_text(
     size = max_size
     while True:
         # A word is broken only when shrinking it further would make it hard to read.
-        can_break_words = size <= max(max_size / 2, MIN_FONT_SIZE)
+        can_break_words = size <= max(max_size / 3, MIN_UNBROKEN_FONT_SIZE)
         lines = _wrap_text(text, width / size, is_bold=is_bold, can_break_words=can_break_words)
         max_line_count = int(height / (size * LINE_HEIGHT))
         is_too_wide = any(measure_text(line, size=size, is_bold=is_bold) > width for line in lines)
@@ -127,9 +128,11 @@ def _wrap_text(text: str, max_width: float, *, is_bold: bool, can_break_words: b
 
     lines: list[str] = []
     for word in text.split():
+        # Chinese and Japanese have no spaces and break anywhere.
+        is_breakable = can_break_words or unicodedata.east_asian_width(word[0]) == "W"
         if lines and is_fitting(f"{lines[-1]} {word}"):
             lines[-1] += f" {word}"
-        elif is_fitting(word) or not can_break_words:
+        elif is_fitting(word) or not is_breakable:
             lines.append(word)
         else:
             lines.append(word[0])

@@ -3,6 +3,7 @@ import secrets
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models import Q
+from django.utils import timezone
 
 from turnout.accounts.models import User
 from turnout.attendees.models import Attendee
@@ -13,6 +14,11 @@ from turnout.events.models import Event, TicketType
 def generate_reference(prefix: str) -> str:
     """Return a 30-character id, which the provider uses as an idempotency key."""
     return f"{prefix}_{secrets.token_hex(13)}"
+
+
+class PaymentQuerySet(models.QuerySet["Payment"]):
+    def filter_open(self) -> "PaymentQuerySet":
+        return self.filter(status=Payment.Status.PENDING, mismatched_amount_cents=None)
 
 
 class Payment(Job):
@@ -76,6 +82,8 @@ class Payment(Job):
     # When to ask the provider about a pending payment or refund.
     due_at = models.DateTimeField(null=True, db_index=True)
 
+    objects = PaymentQuerySet.as_manager()
+
     class Meta:
         constraints = [
             models.UniqueConstraint(fields=["provider_ref"], name="unique_provider_ref"),
@@ -90,6 +98,27 @@ class Payment(Job):
     def credited_cents(self) -> int:
         """The amount that a succeeded payment adds to the attendee's `amount_paid_cents`."""
         return self.amount_cents + self.waived_cents
+
+    @property
+    def charged_cents(self) -> int:
+        mismatched_cents = self.mismatched_amount_cents
+        return self.amount_cents if mismatched_cents is None else mismatched_cents
+
+    @property
+    def charged_currency(self) -> str:
+        return self.mismatched_currency or self.currency
+
+    @property
+    def is_open(self) -> bool:
+        """Whether this is a checkout for which the provider has reported no result."""
+        return self.status == self.Status.PENDING and not self.is_mismatched
+
+    @property
+    def has_lapsed(self) -> bool:
+        """Whether this is an open checkout that the payer did not finish in time."""
+        expires_at = self.checkout_expires_at
+        is_overdue = expires_at is not None and expires_at <= timezone.now()
+        return self.is_open and is_overdue and not self.is_processing
 
     @property
     def is_mismatched(self) -> bool:
