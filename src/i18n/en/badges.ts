@@ -1,3 +1,50 @@
-export const badges = {} as const;
+export const badges = {
+  title: 'Badge',
+  preview: 'Badge of {{name}}',
+  sizeLabel: 'Badge size',
+  size: { '4x3': '4 × 3 in', a6: 'A6', label: 'Label' },
+  sizeDetail: {
+    '4x3': 'Fits standard badge holders.',
+    a6: '105 × 148 mm, upright, for a lanyard.',
+    label: '62 × 100 mm, black only, for label printers.',
+  },
+  print: 'Print',
+  shareHomePrint: 'Share home-print link',
+  homePrintText: 'Print your badge for {{event}}: {{url}}',
+  previewFailed: 'The preview didn’t load.',
+  unpaid: 'This ticket isn’t paid yet. The badge scans red until it is.',
+  offlineTitle: 'Printing needs a connection',
+  offlineMessage: 'Check-in keeps working. You can print as soon as you’re back online.',
+  noBadgeTitle: 'No badge',
+  noBadgeCancelled: 'This pass is cancelled, so it has no badge.',
+  noBadgeVirtual: 'Online tickets don’t come with a badge.',
+  goneTitle: 'Attendee not found',
+  syncingTitle: 'Waiting to sync',
+  syncingMessage: 'This will open as soon as this attendee’s changes have synced.',
+  openSyncStatus: 'View sync status',
 
-export const badgesErrors = {} as const;
+  allTitle: 'All badges',
+  count_one: '1 badge',
+  count_other: '{{count, number}} badges',
+  allDescription: 'One page for each in-person attendee, sorted by last name.',
+  create: 'Make the PDF',
+  createAgain: 'Make a new PDF',
+  rendering: 'Making your PDF',
+  progress: '{{done, number}} of {{total, number}} badges',
+  renderingHint: 'You can leave this screen. It keeps going.',
+  ready: 'Your PDF is ready',
+  readyHint: 'It’s kept for a day, and doesn’t include later changes.',
+  open: 'Open and print',
+  shareFile: 'Share a link to it',
+  failedTitle: 'We couldn’t make the PDF',
+  failedMessage: 'Nothing else was affected. Try again.',
+  emptyTitle: 'No badges yet',
+  emptyMessage: 'Every attendee with an in-person ticket gets one.',
+  viewAttendees: 'View attendees',
+} as const;
+
+export const badgesErrors = {
+  no_badge: 'This attendee has no badge.',
+  no_badges: 'There’s no in-person attendee to make a badge for.',
+  too_many_badges: 'One PDF holds up to {{limit, number}} badges.',
+} as const;
