@@ -514,6 +514,162 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /events/{eventId}/attendees/{attendeeId}/badge:
+    get:
+      operationId: eventsAttendeesBadgeRetrieve
+      description: Return expiring links that open only this attendee's badge.
+      parameters:
+      - in: path
+        name: attendeeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: size
+        schema:
+          enum:
+          - 4x3
+          - a6
+          - label
+          type: string
+          x-spec-enum-id: 11b2e3b3966a37d1
+          default: 4x3
+          minLength: 1
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BadgeLinks'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/attendees/{attendeeId}/payment-link:
+    get:
+      operationId: eventsAttendeesPaymentLinkRetrieve
+      description: Return a link that opens only the attendee's payment page, for
+        one hour.
+      parameters:
+      - in: path
+        name: attendeeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentLink'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/attendees/{attendeeId}/payments:
+    get:
+      operationId: eventsAttendeesPaymentsRetrieve
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: attendeeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentStatement'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: eventsAttendeesPaymentsCreate
+      description: Record that everything owed was paid elsewhere, or is complimentary.
+      parameters:
+      - in: path
+        name: attendeeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordedPaymentRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentStatement'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /events/{eventId}/attendees/{attendeeId}/registration:
     post:
       operationId: eventsAttendeesRegistrationCreate
@@ -714,6 +870,70 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/MessagingSettings'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/badges:
+    get:
+      operationId: eventsBadgesRetrieve
+      description: |-
+        Base of every view under /events/<event_id>. It resolves the caller's membership.
+
+        `roles` maps an HTTP method to the roles that may call it. A method with no entry denies all.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BadgeOverview'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: eventsBadgesCreate
+      description: Start rendering one PDF of all badges, in place of any earlier
+        one.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BadgeOptionsRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BadgeOverview'
           description: ''
         default:
           description: Error
@@ -1644,6 +1864,105 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /events/{eventId}/payments/{paymentId}/refund:
+    post:
+      operationId: eventsPaymentsRefundCreate
+      description: Refund the whole payment. `refundStatus` is `pending` until the
+        provider confirms.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: paymentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentStatement'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/payments/{paymentId}/review:
+    delete:
+      operationId: eventsPaymentsReviewDestroy
+      description: Clear the payment's `reviewReason`.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: paymentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentStatement'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/payments/flagged:
+    get:
+      operationId: eventsPaymentsFlaggedList
+      description: Return the 100 oldest payments that need the owner's decision.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Payment'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /events/{eventId}/publish:
     post:
       operationId: eventsPublishCreate
@@ -2540,6 +2859,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /payments/webhook:
+    post:
+      operationId: paymentsWebhookCreate
+      description: Receive a signed webhook from the payment provider.
+      tags:
+      - payments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: {}
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /setup-options:
     get:
       operationId: setupOptionsRetrieve
@@ -2906,6 +3251,81 @@ components:
       required:
       - automation
       - isEnabled
+    BadgeBatch:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        size:
+          enum:
+          - 4x3
+          - a6
+          - label
+          type: string
+          x-spec-enum-id: 11b2e3b3966a37d1
+        status:
+          enum:
+          - rendering
+          - ready
+          - failed
+          type: string
+          x-spec-enum-id: b31ecaf10908878b
+        totalCount:
+          type: integer
+        renderedCount:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+        pdfUrl:
+          type: string
+          nullable: true
+          readOnly: true
+      required:
+      - createdAt
+      - pdfUrl
+      - renderedCount
+      - size
+      - status
+      - totalCount
+    BadgeLinks:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        pdfUrl:
+          type: string
+        printUrl:
+          type: string
+        homePrintUrl:
+          type: string
+      required:
+      - homePrintUrl
+      - pdfUrl
+      - printUrl
+    BadgeOptionsRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        size:
+          enum:
+          - 4x3
+          - a6
+          - label
+          type: string
+          x-spec-enum-id: 11b2e3b3966a37d1
+          default: 4x3
+    BadgeOverview:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        badgeCount:
+          type: integer
+        batch:
+          allOf:
+          - $ref: '#/components/schemas/BadgeBatch'
+          nullable: true
+      required:
+      - badgeCount
+      - batch
     CaptureLeadOperationRequest:
       type: object
       description: Base of the serializers that have no model.
@@ -4842,6 +5262,104 @@ components:
           minLength: 1
           description: A JPEG, PNG or WebP image of at most 10 MB. Null removes the
             photo.
+    Payment:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        attendeeId:
+          type: string
+          format: uuid
+        attendeeName:
+          type: string
+        amountCents:
+          type: integer
+        currency:
+          type: string
+        status:
+          enum:
+          - pending
+          - succeeded
+          - failed
+          - refunded
+          type: string
+          x-spec-enum-id: 7f726ba401a7701b
+        method:
+          enum:
+          - online
+          - cash
+          - transfer
+          - complimentary
+          - import
+          type: string
+          x-spec-enum-id: 8f7f3571e245313d
+        providerRef:
+          type: string
+          nullable: true
+        recordedByName:
+          type: string
+          nullable: true
+        isExpired:
+          type: boolean
+        isRefundable:
+          type: boolean
+        refundCancelsPass:
+          type: boolean
+          readOnly: true
+        refundStatus:
+          enum:
+          - pending
+          - failed
+          - null
+          type: string
+          x-spec-enum-id: c53d64d10bd8f2bc
+          nullable: true
+        reviewReason:
+          enum:
+          - amount_mismatch
+          - seat_unavailable
+          - attendee_cancelled
+          - overpaid
+          - partial_refund
+          - refund_failed
+          - null
+          type: string
+          x-spec-enum-id: 6e3a5e0498520117
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        refundedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - amountCents
+      - attendeeId
+      - attendeeName
+      - createdAt
+      - currency
+      - id
+      - isExpired
+      - isRefundable
+      - method
+      - providerRef
+      - recordedByName
+      - refundCancelsPass
+      - refundStatus
+      - refundedAt
+      - reviewReason
+      - status
+    PaymentLink:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        url:
+          type: string
+      required:
+      - url
     PaymentSettings:
       type: object
       description: Base of the serializers that have no model.
@@ -4850,6 +5368,35 @@ components:
           type: boolean
       required:
       - isProviderConfigured
+    PaymentStatement:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        attendeeName:
+          type: string
+        ticketTypeName:
+          type: string
+        currency:
+          type: string
+        isCancelled:
+          type: boolean
+        amountDueCents:
+          type: integer
+        amountOwedCents:
+          type: integer
+          readOnly: true
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payment'
+      required:
+      - amountDueCents
+      - amountOwedCents
+      - attendeeName
+      - currency
+      - isCancelled
+      - payments
+      - ticketTypeName
     ProfileRequest:
       type: object
       description: Base of the serializers that have no model.
@@ -4904,6 +5451,19 @@ components:
       - id
       - passCode
       - ticketTypeId
+    RecordedPaymentRequest:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        method:
+          enum:
+          - cash
+          - transfer
+          - complimentary
+          type: string
+          x-spec-enum-id: 3b0233dfd825d7c0
+      required:
+      - method
     Report:
       type: object
       description: Base of the serializers that have no model.
