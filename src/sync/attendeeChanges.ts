@@ -1,5 +1,5 @@
 import { v4 as generateUuid } from 'uuid';
-import { ApiError, isTransientError } from '../api/ApiError';
+import { ApiError } from '../api/ApiError';
 import { callApi } from '../api/client';
 import type { Attendee, Event, Schemas, TicketType } from '../api/types';
 import { findAttendeeByEmail, holdsSeat } from '../domain/attendees';
@@ -7,6 +7,7 @@ import { findTicketType } from '../domain/events';
 import { generatePassCode } from '../domain/passCodes';
 import { type AttendeeSnapshot, isQueued } from '../domain/projection';
 import { hasSeat, usesCapacity } from '../domain/seats';
+import { sendIfReachable } from './sendIfReachable';
 import type { SyncEngine } from './SyncEngine';
 
 export type NewAttendeeFields = Omit<
@@ -128,17 +129,9 @@ async function saveDirectly(
   engine: SyncEngine,
   sendRequest: (timeoutMs: number) => Promise<Attendee>,
 ): Promise<boolean> {
-  if (!engine.canReachServer) {
-    return false;
+  const attendee = await sendIfReachable(engine, () => sendRequest(DIRECT_SAVE_TIMEOUT_MS));
+  if (attendee) {
+    await engine.state.saveAttendee(attendee);
   }
-  try {
-    await engine.state.saveAttendee(await sendRequest(DIRECT_SAVE_TIMEOUT_MS));
-    return true;
-  } catch (error) {
-    if (!isTransientError(error)) {
-      throw error;
-    }
-    engine.markServerUnreachable();
-    return false;
-  }
+  return attendee !== null;
 }
