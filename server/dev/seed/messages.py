@@ -42,14 +42,20 @@ def seed_messages() -> None:
         summit.opens_at,
         channel=Channel.SMS,
         subject="",
-        body="Good morning {first_name}! Doors are open. Use the river entrance for shorter queues.",
+        body="Good morning {first_name}! Doors are open. The river entrance is quickest.",
         audience_filter={"attendance_mode": "in_person"},
     )
     _create_sent_message(clinic, Template.INVITATION, timezone.now() - 3 * DAY)
     _create_sent_message(forum, Template.SURVEY, forum.ends_at + DAY / 12)
     _create_sent_message(forum, Template.THANK_YOU, forum.ends_at + DAY)
-    # Far enough ahead that a dev database does not fill the inbox by itself.
-    _create_message(summit, Template.SURVEY, summit.starts_at + 30 * DAY)
+    # It is sent when it is due, so its audience is small.
+    speaker_ticket_id = str(summit.ticket_types.get(name="Speaker").id)
+    _create_message(
+        summit,
+        Template.THANK_YOU,
+        summit.starts_at + DAY,
+        audience_filter={"ticket_type_ids": [speaker_ticket_id], "has_attended": True},
+    )
 
 
 def _create_message(
@@ -69,7 +75,7 @@ def _create_sent_message(
 ) -> None:
     message = _create_message(event, template, sent_at, started_at=sent_at, **fields)
     attendees = filter_audience(event.attendees.all(), **message.audience_filter)
-    deliveries = []
+    deliveries: list[Delivery] = []
     for attendee in attendees:
         delivery = Delivery(
             message=message,

@@ -82,7 +82,11 @@ function AutomationGroup({ group, settings }: { group: Group; settings: Messagin
     >
       <Card isList>
         {states.map((state, index) => (
-          <AutomationRow key={state.automation} state={state} isLast={index === states.length - 1} />
+          <AutomationRow
+            key={state.automation}
+            state={state}
+            isLast={index === states.length - 1}
+          />
         ))}
       </Card>
     </Section>

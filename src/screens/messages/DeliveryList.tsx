@@ -41,7 +41,11 @@ export function DeliveryList({ message, header, onRefresh }: DeliveryListProps) 
     void refreshDeliveries(id);
   }, [id, sentCount, failedCount, pendingCount, delayReason]);
 
-  const statuses = new Set([undefined, ...listOutcomeCounts(message).map(item => item.status), status]);
+  const statuses = new Set([
+    undefined,
+    ...listOutcomeCounts(message).map(item => item.status),
+    status,
+  ]);
   const options = [...statuses].map(value => ({
     value,
     label: value ? t(`messages.outcome.${value}`) : t('messages.detail.all'),

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import type { AudienceFilter, Delivery, Message, MessagePreview } from '../../api/messages';
 import type { Event } from '../../api/types';
 import type { ChipProps } from '../../components/Chip';
+import { findTicketType } from '../../domain/events';
 import { formatDayAndTime, formatZoneName } from '../../i18n/formatTime';
 
 const STATUS_TONES = {
@@ -76,7 +77,7 @@ export function describeAudience(filter: AudienceFilter, event: Event): string {
   const { statuses = [], ticketTypeIds = [], attendanceMode, hasAttended } = filter;
   const ticketNames = ticketTypeIds.map(
     id =>
-      event.ticketTypes.find(ticketType => ticketType.id === id)?.name ??
+      findTicketType(event, id)?.name ??
       t('messages.audience.deletedTicketType'),
   );
   const conditions = [

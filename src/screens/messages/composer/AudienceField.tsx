@@ -111,7 +111,10 @@ function AudienceConditions({ value, onChange }: Omit<AudienceFieldProps, 'previ
         <FieldFrame label={t('messages.audience.mode')}>
           <ChoiceChips
             label={t('messages.audience.mode')}
-            options={[anyOption, ...MODES.map(mode => ({ value: mode, label: t(`common.mode.${mode}`) }))]}
+            options={[
+              anyOption,
+              ...MODES.map(mode => ({ value: mode, label: t(`common.mode.${mode}`) })),
+            ]}
             value={value.attendanceMode ?? null}
             onChange={attendanceMode => onChange({ ...value, attendanceMode })}
           />

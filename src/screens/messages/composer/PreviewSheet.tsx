@@ -133,7 +133,12 @@ function TestForm({ text }: { text: MessageText }) {
   return (
     <>
       {isSms && (
-        <FormTextField form={form} name="phone" kind="phone" label={t('messages.preview.testPhone')} />
+        <FormTextField
+          form={form}
+          name="phone"
+          kind="phone"
+          label={t('messages.preview.testPhone')}
+        />
       )}
       <Button
         label={t(isSms ? 'messages.preview.testSms' : 'messages.preview.testEmail')}

@@ -36,7 +36,7 @@ export function useComposer(initialValues: ComposerValues, editedMessage?: Messa
   const event = useEvent();
   const navigation = useNavigation();
   // The server sends once per id, so a retry after a lost response repeats nothing.
-  const [id] = useState(generateUuid);
+  const [id] = useState(() => generateUuid());
   const isDraftEvent = event.status === 'draft';
 
   async function confirmSending(values: ComposerValues): Promise<boolean> {
