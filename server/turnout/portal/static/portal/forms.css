@@ -78,6 +78,7 @@
 .ticket-option b {
   color: var(--accent-text);
   font-weight: 600;
+  white-space: nowrap;
 }
 .ticket-option-text {
   display: grid;

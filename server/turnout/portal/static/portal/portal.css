@@ -113,6 +113,11 @@ hr {
   margin: 0 auto;
   padding: clamp(20px, 5vw, 56px) 20px 0;
 }
+@media (max-width: 22rem) {
+  .page {
+    padding-inline: 12px;
+  }
+}
 @media (min-width: 56rem) {
   .page.wide {
     grid-template-columns: repeat(2, minmax(0, 1fr));

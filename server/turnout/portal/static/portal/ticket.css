@@ -84,7 +84,11 @@
 .cover-text {
   position: relative;
   padding: 64px 20px 18px;
-  background: linear-gradient(transparent 15%, rgb(0 0 0 / 50%));
+  background: linear-gradient(transparent 16px, rgb(0 0 0 / 40%) 76px, rgb(0 0 0 / 50%));
+  text-wrap: balance;
+}
+.cover-text .long {
+  font-size: 1.125rem;
 }
 .cover-text p {
   margin-top: 4px;

@@ -8,7 +8,7 @@
     {% for shape in cover.shapes %}<path d="{{ shape.d }}" fill="{{ cover.ink }}" opacity="{{ shape.opacity }}"/>{% endfor %}
   </svg>
   <div class="cover-text">
-    <h1 dir="auto">{{ event.name }}</h1>
+    <h1 dir="auto"{% if event.name|length > 48 %} class="long"{% endif %}>{{ event.name }}</h1>
     <p>{{ schedule }}</p>
   </div>
 </header>

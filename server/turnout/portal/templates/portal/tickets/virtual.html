@@ -1,11 +1,11 @@
 {% load lucide portal %}
 <div class="ticket-body spacious">
-  {% include "portal/tickets/_holder.html" with detail="online" %}
+  {% include "portal/tickets/_holder.html" %}
   {% if event.status != "live" %}
     <div class="ticket-action" data-before-opening>
-      <p class="eyebrow">You can join in</p>
+      <p class="eyebrow">Join opens in</p>
       {% render_countdown event.opens_at %}
-      <p class="secondary">Opens at {{ event|format_event_time:event.opens_at }} {{ event.time_zone|format_zone_name }}.<noscript> Reload this page then.</noscript></p>
+      <p class="secondary">That’s {{ event|format_event_time:event.opens_at }} {{ event.time_zone|format_zone_name }}.<noscript> Reload this page then.</noscript></p>
     </div>
   {% endif %}
   <div class="ticket-action" data-after-opening {% if event.status != "live" %}hidden{% endif %}>
