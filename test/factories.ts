@@ -56,6 +56,7 @@ export function buildEvent(fields: Partial<Event> = {}): Event {
     registrationEnabled: false,
     signageEnabled: false,
     crmSyncEnabled: false,
+    publicUrl: 'http://server.test/e/product-summit',
     erasedAt: null,
     updatedAt: getIsoTime(),
     ticketTypes: [buildTicketType()],

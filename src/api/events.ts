@@ -35,8 +35,8 @@ export function removeStoredEvent(eventId: string): void {
   storeEvents(getStoredEvents().filter(event => event.id !== eventId));
 }
 
-export async function refreshEvent(eventId: string): Promise<void> {
-  storeEvent(await callApi('get', '/events/{eventId}', { path: { eventId } }));
+export async function refreshEvent(eventId: string): Promise<Event> {
+  return storeEvent(await callApi('get', '/events/{eventId}', { path: { eventId } }));
 }
 
 export async function createEvent(body: Schemas['EventInputRequest']): Promise<Event> {
@@ -64,15 +64,18 @@ export async function eraseEvent(eventId: string): Promise<Event> {
   return storeEvent(await callApi('post', '/events/{eventId}/erase', request));
 }
 
-/** Resolves to false when the server archived the event instead. */
-export async function deleteEvent(eventId: string): Promise<boolean> {
+/** Resolves to null, or to the event when the server archived it instead. */
+export async function deleteEvent(eventId: string): Promise<Event | null> {
   const { isDeleted } = await callApi('delete', '/events/{eventId}', { path: { eventId } });
-  if (isDeleted) {
-    removeStoredEvent(eventId);
-  } else {
-    await refreshEvent(eventId);
+  if (!isDeleted) {
+    return refreshEvent(eventId);
   }
-  return isDeleted;
+  removeStoredEvent(eventId);
+  return null;
+}
+
+export function fetchRegistrationQrFile(eventId: string): Promise<Schemas['File']> {
+  return callApi('get', '/events/{eventId}/registration-qr-code', { path: { eventId } });
 }
 
 function getStoredEvents(): Event[] {

@@ -46,7 +46,7 @@ def seed_events() -> None:
         published_at=published_at,
         ticket_types=[
             {"name": "General", "currency": "EUR"},
-            {"name": "Speaker", "currency": "EUR", "quota": 60},
+            {"name": "Speaker", "currency": "EUR", "quota": 60, "is_public": False},
             {"name": "Workshop pass", "currency": "EUR", "price_cents": 16500, "quota": 220},
             {"name": "Livestream", "currency": "EUR", "attendance_mode": "virtual"},
         ],
@@ -90,7 +90,7 @@ def seed_events() -> None:
         ticket_types=[
             {"name": "Founder", "currency": "EUR", "price_cents": 9000},
             {"name": "Investor", "currency": "EUR", "price_cents": 25000},
-            {"name": "Guest", "currency": "EUR"},
+            {"name": "Guest", "currency": "EUR", "is_public": False},
         ],
     )
     for event in (summit, forum):

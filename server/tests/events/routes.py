@@ -10,6 +10,7 @@ ROUTES = {
     "POST /events/{event_id}/archive": OWNER_ONLY,
     "DELETE /events/{event_id}/archive": OWNER_ONLY,
     "POST /events/{event_id}/erase": OWNER_ONLY,
+    "GET /events/{event_id}/registration-qr-code": OWNER_ONLY,
     "GET /setup-options": SIGNED_IN,
     "GET /holidays": SIGNED_IN,
 }

@@ -1,6 +1,7 @@
 from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo
 
+from django.conf import settings
 from django.db import models
 from django.db.models import F, Q
 from django.utils import timezone
@@ -103,6 +104,10 @@ class Event(UUIDModel):
     @property
     def attendance_modes(self) -> list[AttendanceMode]:
         return ATTENDANCE_MODES_BY_FORMAT[self.format]
+
+    @property
+    def public_url(self) -> str:
+        return f"{settings.PUBLIC_URL}/e/{self.id}"
 
     @property
     def status(self) -> EventStatus:

@@ -121,7 +121,7 @@ class EventChangesSerializer(EventInputSerializer):
         child=TicketMoveSerializer(), max_length=MAX_TICKET_TYPE_COUNT, required=False
     )
     notify_attendees = serializers.BooleanField(
-        required=False, help_text="Tell attendees when the time or the venue changes."
+        required=False, help_text="Tell attendees when the time, the venue or the format changes."
     )
 
 
@@ -163,6 +163,7 @@ class EventDetailsSerializer(Serializer):
     registration_enabled = serializers.BooleanField()
     signage_enabled = serializers.BooleanField()
     crm_sync_enabled = serializers.BooleanField()
+    public_url = serializers.CharField(help_text="The address of the registration page.")
     erased_at = serializers.DateTimeField(allow_null=True)
     updated_at = serializers.DateTimeField()
     ticket_types = TicketTypeSerializer(many=True)

@@ -11,10 +11,12 @@ from turnout.events.locking import lock_event
 from turnout.events.models import AttendanceMode, Event, EventRevision, Role
 from turnout.events.signals import event_erased, event_published, event_updated
 from turnout.events.ticket_types import replace_ticket_types, validate_attendance_modes
+from turnout.messaging.notices import queue_schedule_change_notice
 from turnout.realtime.emitter import close_sockets_on_commit, emit_on_commit
 from turnout.realtime.rooms import get_audience_room
 
-CALENDAR_FIELDS = {"name", "format", "starts_at", "ends_at", "venue_name", "venue_address"}
+NOTICE_FIELDS = {"format", "starts_at", "ends_at", "venue_name", "venue_address"}
+CALENDAR_FIELDS = {"name", "description", *NOTICE_FIELDS}
 
 
 @transaction.atomic
@@ -57,6 +59,8 @@ def update_event(
             _validate_completeness(event)
         save_event(event)
         event_updated.send(sender=Event, event=event, changed_fields=changed_fields)
+        if notify_attendees and changed_fields & NOTICE_FIELDS:
+            queue_schedule_change_notice(event=event)
 
 
 def publish_event(*, event: Event) -> None:
@@ -156,4 +160,4 @@ def _has_records(event: Event) -> bool:
     if event.erased_at:
         return False
     # A phone may still hold unsent check-ins of an event that has been live.
-    return event.has_been_live or event.check_ins.exists()
+    return event.has_been_live or event.check_ins.exists() or event.payments.exists()

@@ -3,8 +3,6 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Q
-
 from turnout.core.errors import ConflictError, InvalidFieldError
 from turnout.events.models import DEFAULT_CURRENCY, AttendanceMode, Event, TicketType
 from turnout.events.ticket_moves import move_ticket_holders
@@ -107,9 +105,8 @@ def _resolve_currency(
 
 
 def _has_amounts(event: Event) -> bool:
-    return event.attendees.filter(
-        Q(amount_due_cents__gt=0, deleted_at=None) | Q(amount_paid_cents__gt=0)
-    ).exists()
+    priced_attendees = event.attendees.exclude_deleted().filter(amount_due_cents__gt=0)
+    return priced_attendees.exists() or event.payments.exists()
 
 
 def _require_no_attendees(ticket_type: TicketType) -> None:

@@ -1,3 +1,4 @@
+import base64
 from typing import Any
 from uuid import UUID
 
@@ -8,6 +9,8 @@ from rest_framework.views import APIView
 
 from turnout.accounts.authentication import get_user
 from turnout.attendees.counts import count_attendees_by_event
+from turnout.core.exports import FileSerializer
+from turnout.core.qr_codes import render_qr_png
 from turnout.core.serializers import validate_body
 from turnout.events import services
 from turnout.events.base_views import EventView
@@ -98,3 +101,18 @@ class EventErasureView(EventView):
         """Delete an archived event's personal data for good, and remove its team."""
         erase_event(event=self.event)
         return build_event_response(self.membership)
+
+
+class RegistrationQrCodeView(EventView):
+    roles = {"GET": OWNER_ROLES}
+
+    @extend_schema(responses=FileSerializer)
+    def get(self, request: Request, event_id: UUID) -> Response:
+        """Return the QR code of the registration page as a PNG, for posters."""
+        return Response(
+            {
+                "file_name": "registration-qr-code.png",
+                "mime_type": "image/png",
+                "content_base64": base64.b64encode(render_qr_png(self.event.public_url)).decode(),
+            }
+        )

@@ -10,6 +10,7 @@ from turnout.core.mail import build_email, send_email_now
 from turnout.core.rate_limits import consume_rate_limit
 from turnout.events.formatting import format_event_schedule
 from turnout.events.models import TEAM_ROLES, Event, Membership, Role
+from turnout.messaging.daily_limit import consume_daily_send
 from turnout.realtime.emitter import close_sockets_on_commit
 from turnout.realtime.rooms import get_member_room
 from turnout.sponsors.models import Sponsor
@@ -107,6 +108,7 @@ def _consume_invitation_limits(*, inviter: Membership, email: str) -> None:
 
 def _send_invitation(*, inviter: Membership, membership: Membership) -> None:
     event = inviter.event
+    consume_daily_send(owner_id=event.owner_id)
     inviter_name = inviter.user.display_name or inviter.user.email
     send_email_now(
         build_email(

@@ -1,11 +1,131 @@
 export const eventHub = {
   title: 'Event',
+  offline: 'You’re offline. Changes to the event need a connection.',
+  offlineAtDoor: 'You’re offline. Scanning and walk-ins still work.',
+  listIncomplete: 'The guest list isn’t on this phone yet. Connect once to get it and its counts.',
+
   registered: 'Registered',
   checkedIn: 'Checked in',
-  scanPasses: 'Scan passes',
+  joined: 'Joined',
+  seatsLeft: 'Seats left',
+  overCapacity: 'Over capacity',
+  noLimit: 'No limit',
+  arrivedRatio: 'arrived',
+  joinedRatio: 'joined',
+  mode: { in_person: 'At the venue', virtual: 'Online' },
+  fraction: '{{value, number}} / {{total, number}}',
+  modeLabel: '{{name}}: {{value, number}} of {{total, number}}',
+  opensAt: 'Opens {{time}}',
+  expected: '{{count, number}} still to come',
+  noShows: '{{count, number}} didn’t come',
+
   attendees: 'Attendees',
+  people_zero: 'Nobody yet',
   people_one: '1 person',
   people_other: '{{count, number}} people',
+  scanner: 'Scanner',
+  readyOffline: 'Ready offline',
+  notDownloaded: 'Getting the list',
+  review_one: '1 thing needs your review',
+  review_other: '{{count, number}} things need your review',
+
+  scanPasses: 'Scan passes',
+  whoHasJoined: 'Who has joined',
+  whoIsComing: 'Who’s coming',
+  finishSetup: 'Finish setup',
+  publish: 'Publish',
+  publishTitle: 'Publish this event?',
+  publishMessage: 'From now on, each guest you add gets their pass. You can still edit the event.',
+  publishWithGuests: 'Guests on your list hear from you now. You can still edit the event.',
+  publishConfirm: 'Publish now',
+  published: 'Your event is out',
+  seeResults: 'See results',
+  runAgain: 'Run it again',
+
+  archivedNotice: 'This event is archived. Check-in and registration are closed.',
+  archivedInstead: 'This event has records to keep, so it was archived instead.',
+  erasedTitle: 'Personal data erased',
+  erasedMessage: 'The guest list and everything tied to it is gone ({{time}}). The setup remains.',
+
+  online: {
+    title: 'Joining online',
+    liveTitle: 'Just joined online',
+    emptyTitle: 'Nobody has joined yet',
+    emptyMessage: 'Guests appear here the moment they press Join.',
+    absent: 'See who’s missing',
+    resend: 'Resend links',
+    resendHint: 'To everyone who isn’t in yet',
+    resendTitle: 'Resend personal links?',
+    resendMessage: 'Each registered guest who isn’t in yet gets their personal link again.',
+    resendConfirm: 'Resend',
+    resent_zero: 'There’s nobody to send a link to.',
+    resent_one: 'Sending the link to 1 guest',
+    resent_other: 'Sending links to {{count, number}} guests',
+    changeLink: 'Change virtual link',
+    changeLinkMessage:
+      'Guests keep their personal links. The next time they press Join, they go to the new address.',
+    linkChanged: 'Virtual link changed',
+  },
+
+  registration: {
+    offline: 'You’re offline. You can still show and copy the link.',
+    description: 'Anyone with the link can sign up while seats last.',
+    draft: 'This link starts working when you publish the event.',
+    offTitle: 'Let guests sign themselves up',
+    offMessage: 'Turn on public registration to get a link and a QR code for posters and posts.',
+    qrLabel: 'QR code of the registration page',
+    shareLink: 'Share link',
+    shareText: 'Register for {{name}}: {{url}}',
+    shareQrCode: 'Share the QR code',
+    copy: 'Copy',
+    copied: 'Link copied',
+  },
+
+  menu: {
+    title: 'Event settings',
+    EventSetup: 'Edit event',
+    Registration: 'Registration page',
+    AllBadges: 'Print all badges',
+    Signage: 'Signage',
+    Crm: 'CRM',
+    DuplicateEvent: 'Duplicate',
+  },
+
+  commands: {
+    archive: {
+      label: 'Archive',
+      title: 'Archive this event?',
+      message: 'Check-in and registration close now. Guests and reports stay, and you can undo it.',
+      confirm: 'Archive event',
+      done: 'Event archived',
+    },
+    restore: {
+      label: 'Restore',
+      title: 'Restore this event?',
+      message: 'It leaves the archive and follows its dates again.',
+      confirm: 'Restore event',
+      done: 'Event restored',
+    },
+    erase: {
+      label: 'Erase personal data',
+      title: 'Erase all personal data?',
+      message:
+        'Every guest is erased with their check-ins, payment records, leads and answers, here and on your team’s phones. The team is removed. Export what you need first: this can’t be undone.',
+      confirm: 'Erase for good',
+      done: 'Personal data erased',
+    },
+    delete: {
+      label: 'Delete',
+      title: 'Delete this event?',
+      message:
+        'It’s deleted for good with its guest list, and guests aren’t told. If it has been live or has payments, it’s archived instead.',
+      confirm: 'Delete event',
+      done: 'Event deleted',
+    },
+  },
 } as const;
 
-export const eventHubErrors = {} as const;
+export const eventHubErrors = {
+  event_erased: 'This event’s personal data was erased, so it takes no more changes.',
+  event_not_archived: 'Archive the event first.',
+} as const;

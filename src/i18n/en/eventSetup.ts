@@ -140,6 +140,7 @@ export const eventSetupErrors = {
   mixed_currencies: 'All tickets must use the same currency.',
   currency_locked: 'Guests already owe or have paid in {{currency}}, so the currency can’t change.',
   ticket_type_in_use: 'People hold {{name}}. Wait for the guest list to sync, then save again.',
-  event_incomplete: 'A published event needs its venue or link, and a ticket for each way to attend.',
+  event_incomplete:
+    'A published event needs its venue or link, and a ticket for each way to attend.',
   event_archived: 'This event is archived. Restore it first.',
 } as const;

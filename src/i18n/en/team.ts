@@ -1,3 +1,50 @@
-export const team = { title: 'Team', tileSubtitle: 'Staff' } as const;
+export const team = {
+  title: 'Team',
+  tileSubtitle: 'Staff and reps',
+  memberCount_one: 'Just you',
+  memberCount_other: '{{count, number}} people',
+  offline: 'You’re offline. Changing the team needs a connection.',
+  groups: { owner: 'Organizers', staff: 'Staff', sponsor_rep: 'Sponsor reps' },
+  emptyTitle: 'It’s just you so far',
+  emptyMessage: 'Invite staff, and several phones can scan at the same time.',
+  selfName: '{{name}} (you)',
+  syncedAt: 'Synced {{time}}',
+  neverSynced: 'No phone has synced yet',
+  phoneCount: '{{count, number}} phones',
+  phone: 'Phone {{number, number}}',
+  active: 'Active',
+  inactive: 'Away',
+  invited: 'Invited',
 
-export const teamErrors = {} as const;
+  invite: 'Invite someone',
+  inviteTitle: 'Invite to the team',
+  email: 'Email',
+  emailHint: 'They sign in to Turnout with this address.',
+  role: 'Role',
+  roleHint: {
+    staff: 'Scans passes, adds walk-ins and prints badges. Never sees money.',
+    sponsor_rep: 'Collects leads for one sponsor. Never sees the guest list.',
+    owner: 'Can do everything you can, including payments and deleting the event.',
+  },
+  sponsor: 'Sponsor',
+  noSponsors: 'This event has no sponsors yet. Add one under Sponsors first.',
+  sendInvitation: 'Send invitation',
+  invitationSent: 'Invitation sent to {{email}}',
+
+  saveRole: 'Save role',
+  roleChanged: 'Role changed',
+  creatorNote: 'The person who created the event always stays an organizer.',
+  selfNote: 'Ask another organizer to change your role.',
+  remove: 'Remove from team',
+  removeTitle: 'Remove {{name}}?',
+  removeMessage:
+    'They lose access now, and the guest list leaves their phone. Scans they’ve already made are kept.',
+  removed: '{{name}} was removed',
+} as const;
+
+export const teamErrors = {
+  already_member: 'This person is already on the team.',
+  sponsor_required: 'Choose the sponsor they work for.',
+  member_not_found: 'This person is no longer on the team.',
+  creator_required: 'The person who created the event always stays an organizer.',
+} as const;

@@ -2,6 +2,7 @@ import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../adapters/AdaptersContext';
+import { deleteAccount } from '../../api/auth';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -17,6 +18,7 @@ import { useUser } from '../../navigation/UserContext';
 import { useIsOnline } from '../../stores/network';
 import { endSession } from '../../stores/session';
 import { useQueuedOperations } from '../../sync/hooks';
+import { useSyncEngine } from '../../sync/SyncEngineContext';
 import { DisplayNameField, useDisplayNameForm } from '../auth/DisplayNameField';
 
 export function AccountScreen() {
@@ -24,7 +26,9 @@ export function AccountScreen() {
   const { keychain } = useAdapters();
   const user = useUser();
   const isOnline = useIsOnline();
-  const pendingCount = useQueuedOperations().length;
+  const engine = useSyncEngine();
+  const operations = useQueuedOperations();
+  const pendingCount = operations.length;
   const [isEditingName, setIsEditingName] = useState(false);
 
   const signOut = useAction(async () => {
@@ -38,6 +42,23 @@ export function AccountScreen() {
       isDestructive: pendingCount > 0,
     });
     if (isConfirmed) {
+      await endSession(keychain);
+    }
+  });
+
+  const deletion = useAction(async () => {
+    const pendingWarning =
+      pendingCount > 0 ? t('account.deletePending', { count: pendingCount }) : '';
+    const isConfirmed = await confirmAction({
+      title: t('account.deleteTitle'),
+      message: `${t('account.deleteMessage')} ${pendingWarning}`.trim(),
+      confirmLabel: t('account.deleteConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteAccount();
+      // Signing out keeps the queue, but nobody can send it once the account is gone.
+      await engine.state.completeOperations(operations);
       await endSession(keychain);
     }
   });
@@ -66,6 +87,17 @@ export function AccountScreen() {
           leading={<IconWell name="log-out" />}
           isLast
           onPress={signOut.run}
+        />
+      </Card>
+      <Card isList>
+        <ListRow
+          title={t('account.delete')}
+          titleColor={colors.danger}
+          subtitle={isOnline ? null : t('common.needsConnection')}
+          leading={<IconWell name="user-x" tone="danger" />}
+          isDisabled={!isOnline || deletion.isRunning}
+          isLast
+          onPress={deletion.run}
         />
       </Card>
       {isEditingName && <NameSheet onClose={() => setIsEditingName(false)} />}

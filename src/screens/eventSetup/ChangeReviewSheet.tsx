@@ -89,7 +89,10 @@ export function ChangeReviewSheet({ impact, onSave, onClose }: ChangeReviewSheet
           <ListRow
             leading={<IconWell name="calendar-clock" />}
             title={formatEventSchedule(changedEvent)}
-            subtitle={joinDetails(t(`common.format.${changedEvent.format}`), changedEvent.venueName)}
+            subtitle={joinDetails(
+              t(`common.format.${changedEvent.format}`),
+              changedEvent.venueName,
+            )}
           />
           <SwitchRow
             icon="send"

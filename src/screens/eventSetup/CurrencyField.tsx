@@ -12,7 +12,9 @@ const FALLBACK_CURRENCY = 'USD';
 /** Returns the chosen currency, or else that of the event's country or time zone. */
 export function useCurrency({ currency, countryCode, timeZone }: EventValues): string {
   const options = useSetupOptions().data;
-  const zone = options?.timeZones.find(({ name, aliases }) => [name, ...aliases].includes(timeZone));
+  const zone = options?.timeZones.find(({ name, aliases }) =>
+    [name, ...aliases].includes(timeZone),
+  );
   const country = countryCode || (zone?.countryCode ?? '');
   const localCurrency = options?.currencies.find(item => item.countryCodes.includes(country));
   return currency || (localCurrency?.code ?? FALLBACK_CURRENCY);

@@ -40,7 +40,9 @@ export function EventForm({ form, title, isDraft }: EventFormProps) {
         <>
           {/* The form is longer than the screen, so an invalid field may be out of view. */}
           {form.submitCount > 0 && invalidLabels.length > 0 && (
-            <FieldError message={t('eventSetup.checkFields', { names: invalidLabels.join(', ') })} />
+            <FieldError
+              message={t('eventSetup.checkFields', { names: invalidLabels.join(', ') })}
+            />
           )}
           <Button
             label={isDraft ? t('eventSetup.saveDraft') : t('eventSetup.saveChanges')}

@@ -6,11 +6,7 @@ import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { colors, tones } from '../../constants/theme';
-import {
-  canPublish,
-  listPublishRequirements,
-  type PublishableEvent,
-} from '../../domain/formats';
+import { canPublish, listPublishRequirements, type PublishableEvent } from '../../domain/formats';
 
 export function PublishChecklist({ event }: { event: PublishableEvent }) {
   const { t } = useTranslation();

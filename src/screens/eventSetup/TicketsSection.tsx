@@ -31,7 +31,9 @@ export function TicketsSection({ form }: SectionProps) {
         name="capacity"
         kind="integer"
         icon="users"
-        label={format === 'hybrid' ? t('eventSetup.venueCapacity') : t('eventSetup.fields.capacity')}
+        label={
+          format === 'hybrid' ? t('eventSetup.venueCapacity') : t('eventSetup.fields.capacity')
+        }
         placeholder={t('eventSetup.noLimit')}
         hint={t(`eventSetup.capacityHint.${format}`)}
       />

@@ -26,7 +26,11 @@ export function VenuePinField({ pin, onChange }: VenuePinFieldProps) {
   return (
     <View style={styles.field}>
       {pin && !isOpen && (
-        <View role="img" aria-label={t('eventSetup.pinPreview')} style={[styles.map, styles.preview]}>
+        <View
+          role="img"
+          aria-label={t('eventSetup.pinPreview')}
+          style={[styles.map, styles.preview]}
+        >
           <VenueMap pin={pin} />
         </View>
       )}

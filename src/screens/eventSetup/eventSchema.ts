@@ -61,7 +61,8 @@ function buildLimitRule(min: number): StringSchema {
     .test(
       'range',
       t('eventSetup.limitInvalid', { min, max: MAX_SEAT_COUNT }),
-      text => !text || (/^\d+$/.test(text) && Number(text) >= min && Number(text) <= MAX_SEAT_COUNT),
+      text =>
+        !text || (/^\d+$/.test(text) && Number(text) >= min && Number(text) <= MAX_SEAT_COUNT),
     );
 }
 
