@@ -1994,6 +1994,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /events/{eventId}/registration-qr-code:
+    get:
+      operationId: eventsRegistrationQrCodeRetrieve
+      description: Return the QR code of the registration page as a PNG, for posters.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/File'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /events/{eventId}/reports:
     get:
       operationId: eventsReportsRetrieve
@@ -3843,6 +3871,9 @@ components:
           type: boolean
         crmSyncEnabled:
           type: boolean
+        publicUrl:
+          type: string
+          description: The address of the registration page.
         erasedAt:
           type: string
           format: date-time
@@ -3883,6 +3914,7 @@ components:
       - name
       - ownerId
       - passRule
+      - publicUrl
       - registrationEnabled
       - role
       - signageEnabled
@@ -5207,7 +5239,7 @@ components:
           maxItems: 30
         notifyAttendees:
           type: boolean
-          description: Tell attendees when the time or the venue changes.
+          description: Tell attendees when the time, the venue or the format changes.
     PatchedSessionInputRequest:
       type: object
       description: Base of the serializers that have no model.

@@ -1,12 +1,12 @@
 from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from django.conf import settings
 from django.db import models
 from django.db.models import F, Q
 from django.utils import timezone
 
 from turnout.accounts.models import User
+from turnout.core.links import build_public_url
 from turnout.core.models import UUIDModel
 
 CLOSING_DELAY = timedelta(hours=6)
@@ -107,7 +107,7 @@ class Event(UUIDModel):
 
     @property
     def public_url(self) -> str:
-        return f"{settings.PUBLIC_URL}/e/{self.id}"
+        return build_public_url("public-event", event_id=self.id)
 
     @property
     def status(self) -> EventStatus:

@@ -7,6 +7,7 @@ import { useNow } from '../../hooks/useNow';
 import { useEvent } from '../../navigation/EventContext';
 import { useSyncEngine } from '../../sync/SyncEngineContext';
 import { PublishChecklist } from '../eventSetup/PublishChecklist';
+import { FollowUpSteps } from '../followUp/FollowUpSteps';
 import { AttendanceCard } from './AttendanceCard';
 import { EventMenu } from './EventMenu';
 import { getHubActions } from './HubActions';
@@ -24,6 +25,7 @@ export function EventHubScreen() {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isOwner = event.role === 'owner';
   const isActive = status === 'published' || status === 'live';
+  const hasEnded = (isActive || status === 'closed') && now >= Date.parse(event.endsAt);
   const canScan = isActive && offersMode(event, 'in_person');
   const onlineSection = isActive && <OnlineSection isLive={status === 'live'} />;
 
@@ -55,6 +57,7 @@ export function EventHubScreen() {
           ) : (
             <AttendanceCard status={status} />
           )}
+          {hasEnded && isOwner && <FollowUpSteps />}
           {event.format === 'virtual' && onlineSection}
           <HubTiles />
           {event.format === 'hybrid' && onlineSection}
