@@ -30,8 +30,8 @@ def invite_member(
     sponsor = _get_sponsor(event=event, role=role, sponsor_id=sponsor_id)
     _consume_invitation_limits(inviter=inviter, email=email)
     with transaction.atomic():
-        membership, is_created = event.memberships.select_for_update().get_or_create(
-            user=get_or_create_user(email=email), defaults={"role": role}
+        membership, is_created = Membership.objects.select_for_update().get_or_create(
+            event=event, user=get_or_create_user(email=email), defaults={"role": role}
         )
         if not is_created and membership.removed_at is None:
             raise InvalidFieldError(
