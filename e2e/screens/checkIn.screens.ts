@@ -131,20 +131,17 @@ test('attendee detail', async ({ phone, organizer }) => {
   await captureAttendee(phone, LONG_NAME.lastName, 'attendee-staff-offline');
 });
 
-test('attendee detail before check-in opens and at a virtual event', async ({
-  phone,
-  organizer,
-}) => {
-  const startsAt = new Date(Date.now() + 48 * HOUR_MS).toISOString();
-  const endsAt = new Date(Date.now() + 50 * HOUR_MS).toISOString();
-  for (const format of ['in_person', 'virtual'] as const) {
-    const event = await organizer.createEvent({ name: `Meetup ${format}`, format, startsAt, endsAt });
+for (const format of ['in_person', 'virtual'] as const) {
+  test(`attendee detail before an event that is ${format}`, async ({ phone, organizer }) => {
+    const startsAt = new Date(Date.now() + 48 * HOUR_MS).toISOString();
+    const endsAt = new Date(Date.now() + 50 * HOUR_MS).toISOString();
+    const event = await organizer.createEvent({ format, startsAt, endsAt });
     await organizer.addAttendee(event);
     await openHub(phone, organizer, event);
     await phone.press(/^Attendees/);
     await captureAttendee(phone, 'Amara', `attendee-upcoming-${format}`);
-  }
-});
+  });
+}
 
 test('sync status and review', async ({ phone, organizer }) => {
   const { event, staff, amara, longName } = await createBusyEvent(organizer);
@@ -180,6 +177,7 @@ test('sync status and review', async ({ phone, organizer }) => {
   await phone.press('Discard');
   await expireSession(phone);
   await phone.press('Sync now');
+  await phone.press('Not now');
   await expect(phone.getButton('Sign in again')).toBeVisible();
   await capture(phone.page, 'sync-expired');
 });
