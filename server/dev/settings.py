@@ -5,9 +5,9 @@ from pathlib import Path
 
 PORT_OFFSET = int(os.environ.get("PORT_OFFSET", "0"))
 
-os.environ.setdefault("SECRET_KEY", "development-only-secret-key")
+os.environ.setdefault("SECRET_KEY", "development-only-secret-key-that-protects-no-real-data")
 os.environ.setdefault("PUBLIC_URL", f"http://localhost:{8000 + PORT_OFFSET}")
-os.environ.setdefault("DATABASE_URL", "postgresql://localhost/turnout_dev")
+os.environ.setdefault("DATABASE_URL", "postgresql:///turnout_dev")
 os.environ.setdefault("EMAIL_URL", f"smtp://127.0.0.1:{1025 + PORT_OFFSET}")
 os.environ.setdefault("DAILY_SEND_LIMIT", "50000")
 os.environ.setdefault("DEFAULT_FROM_EMAIL", "Turnout <hello@turnout.example>")

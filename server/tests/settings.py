@@ -1,7 +1,7 @@
 import os
 
-os.environ.setdefault("SECRET_KEY", "test-only-secret-key")
-os.environ.setdefault("DATABASE_URL", "postgresql://localhost/turnout_dev")
+os.environ["SECRET_KEY"] = "test-only-secret-key-that-protects-no-real-data-at-all"
+os.environ.setdefault("DATABASE_URL", "postgresql:///turnout_dev")
 os.environ["PUBLIC_URL"] = "http://testserver"
 os.environ["EMAIL_URL"] = "memorymail://"
 os.environ["DEFAULT_FROM_EMAIL"] = "Turnout <hello@turnout.example>"
