@@ -10,7 +10,7 @@ if (existsSync(ENV_FILE)) {
   process.loadEnvFile(ENV_FILE);
 }
 
-export const DATABASE_URL = process.env.DATABASE_URL ?? 'postgresql://localhost/turnout_dev';
+export const DATABASE_URL = process.env.DATABASE_URL ?? 'postgresql:///turnout_dev';
 
 export interface Stack {
   portOffset: number;

@@ -8,6 +8,7 @@ import { installAirplaneMode } from './airplaneMode';
 import './app.css';
 import { previewControls } from './controls';
 
+performance.mark('app-loaded');
 installAirplaneMode();
 window.preview = previewControls;
 
