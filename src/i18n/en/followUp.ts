@@ -1,11 +1,16 @@
 export const followUp = {
+  title: 'Follow-up',
+  tileSubtitle: 'Survey, slides',
+  introduction: 'Set these up now, and they are ready when the event ends.',
   steps: {
     title: 'Wrap up your event',
     progress: '{{doneCount}} of {{totalCount}} done',
     done: 'Done',
-    scheduled: 'Scheduled',
-    sent_one: 'Sent to 1 person',
-    sent_other: 'Sent to {{count, number}} people',
+    sending: 'Sending now',
+    failed: 'Sending failed. Check Messages.',
+    scheduled: 'Scheduled: {{time}}',
+    sent_one: '1 message sent',
+    sent_other: '{{count, number}} messages sent',
     thankYou: 'Say thank you',
     thankYouHint: 'And tell people what’s coming next',
     survey: 'Ask for feedback',
@@ -76,7 +81,6 @@ export const followUp = {
   },
   content: {
     title: 'Content',
-    tileSubtitle: 'Slides, certificates',
     items: 'Slides and links',
     itemsHint: 'On each attendee’s page from the start of the event.',
     emptyTitle: 'Nothing shared yet',

@@ -13,13 +13,12 @@ import { Card } from '../../components/Card';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { confirmAction } from '../../components/confirmation';
 import { FieldFrame } from '../../components/form/FieldFrame';
+import { FormSheet } from '../../components/form/FormSheet';
 import { buildRequiredRule } from '../../components/form/rules';
 import { FormTextField } from '../../components/form/TextField';
-import { confirmDiscard } from '../../components/form/useDiscardGuard';
 import { useForm } from '../../components/form/useForm';
 import { IconWell } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { Sheet } from '../../components/Sheet';
 import { useAction } from '../../hooks/useAction';
 import { useEvent } from '../../navigation/EventContext';
 import { formatFileSize, suggestTitle } from './contentFiles';
@@ -79,34 +78,14 @@ export function ContentItemSheet({ item, file, onClose }: ContentTarget & { onCl
     }
   });
 
-  async function requestClose(): Promise<void> {
-    if (!form.dirty || (await confirmDiscard())) {
-      onClose();
-    }
-  }
-
   const newTitle = t(`followUp.content.${file ? 'upload' : 'addLink'}`);
   const uploadLabel = t(`followUp.content.${form.isSubmitting ? 'uploading' : 'confirmUpload'}`);
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={item ? t('followUp.content.editItem') : newTitle}
-      onClose={requestClose}
-      footer={
-        <>
-          <Button
-            label={file ? uploadLabel : t('common.save')}
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-          {item && (
-            <Button
-              label={t('common.delete')}
-              variant="dangerText"
-              onPress={() => remove.run(item)}
-            />
-          )}
-        </>
-      }
+      onClose={onClose}
+submitLabel={file && uploadLabel}
     >
       {fileName && (
         <Card isList>
@@ -155,6 +134,7 @@ export function ContentItemSheet({ item, file, onClose }: ContentTarget & { onCl
           onChange={value => form.setFieldValue('audience', value)}
         />
       </FieldFrame>
-    </Sheet>
+{item && (<Button label={t('common.delete')} icon="trash-2" variant="dangerText" onPress={() => remove.run(item)} />)}
+    </FormSheet>
   );
 }

@@ -12,12 +12,11 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { FieldError, FieldFrame } from '../../components/form/FieldFrame';
+import { FormSheet } from '../../components/form/FormSheet';
 import { buildRequiredRule } from '../../components/form/rules';
 import { FormTextField } from '../../components/form/TextField';
-import { confirmDiscard } from '../../components/form/useDiscardGuard';
 import { type Form, getFieldError, useForm } from '../../components/form/useForm';
 import { IconButton } from '../../components/IconButton';
-import { Sheet } from '../../components/Sheet';
 import { useEvent } from '../../navigation/EventContext';
 
 const KINDS: QuestionKind[] = ['rating', 'choice', 'text'];
@@ -67,19 +66,11 @@ export function QuestionSheet({ question, onClose }: QuestionSheetProps) {
   });
   const { kind } = form.values;
 
-  async function requestClose(): Promise<void> {
-    if (!form.dirty || (await confirmDiscard())) {
-      onClose();
-    }
-  }
-
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={t(`followUp.survey.${question ? 'editQuestion' : 'newQuestion'}`)}
-      onClose={requestClose}
-      footer={
-        <Button label={t('common.save')} isLoading={form.isSubmitting} onPress={form.submitForm} />
-      }
+      onClose={onClose}
     >
       {question?.answerCount ? (
         <Banner icon="info" tone="info" message={t('followUp.survey.answeredNotice')} />
@@ -105,7 +96,7 @@ export function QuestionSheet({ question, onClose }: QuestionSheetProps) {
       {kind === 'choice' && (
         <OptionFields form={form} chosenOptions={question?.chosenOptions ?? []} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
 
