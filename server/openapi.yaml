@@ -4951,7 +4951,6 @@ components:
           - attended
           type: string
           x-spec-enum-id: fc277eb1e7e5cf60
-          default: registered
         url:
           type: string
           minLength: 1

@@ -18,7 +18,7 @@ class NewContentItemSerializer(Serializer):
 
     kind = serializers.ChoiceField(ContentKind.choices)
     title = LineField(max_length=120)
-    audience = serializers.ChoiceField(ContentAudience.choices, default=ContentAudience.REGISTERED)
+    audience = serializers.ChoiceField(ContentAudience.choices, required=False)
     url = build_url_field()
     file_name = LineField(max_length=200, required=False)
     content_base64 = serializers.CharField(source="content", required=False)

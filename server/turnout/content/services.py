@@ -4,7 +4,7 @@ from uuid import UUID
 from django.core.files.base import ContentFile
 
 from turnout.content.file_types import FILE_TYPES_BY_SUFFIX, find_file_type
-from turnout.content.models import CertificateSettings, ContentItem
+from turnout.content.models import CertificateSettings, ContentAudience, ContentItem
 from turnout.content.selectors import get_content_item
 from turnout.core.errors import ConflictError, InvalidFieldError, PayloadTooLargeError
 from turnout.events.locking import lock_event
@@ -15,7 +15,7 @@ MAX_FILE_BYTE_COUNT = 10 * 1024 * 1024
 
 
 def create_link_item(
-    *, event: Event, kind: str, title: str, audience: str, url: str
+    *, event: Event, kind: str, title: str, url: str, audience: str = ContentAudience.REGISTERED
 ) -> ContentItem:
     item = ContentItem(event=event, kind=kind, title=title, audience=audience, url=url)
     _insert_item(item)
@@ -23,7 +23,13 @@ def create_link_item(
 
 
 def create_file_item(
-    *, event: Event, kind: str, title: str, audience: str, file_name: str, content: bytes
+    *,
+    event: Event,
+    kind: str,
+    title: str,
+    file_name: str,
+    content: bytes,
+    audience: str = ContentAudience.REGISTERED,
 ) -> ContentItem:
     _validate_file(file_name=file_name, content=content)
     item = ContentItem(

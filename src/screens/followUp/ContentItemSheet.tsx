@@ -85,7 +85,7 @@ export function ContentItemSheet({ item, file, onClose }: ContentTarget & { onCl
       form={form}
       title={item ? t('followUp.content.editItem') : newTitle}
       onClose={onClose}
-submitLabel={file && uploadLabel}
+      submitLabel={file && uploadLabel}
     >
       {fileName && (
         <Card isList>
@@ -134,7 +134,14 @@ submitLabel={file && uploadLabel}
           onChange={value => form.setFieldValue('audience', value)}
         />
       </FieldFrame>
-{item && (<Button label={t('common.delete')} icon="trash-2" variant="dangerText" onPress={() => remove.run(item)} />)}
+      {item && (
+        <Button
+          label={t('common.delete')}
+          icon="trash-2"
+          variant="dangerText"
+          onPress={() => remove.run(item)}
+        />
+      )}
     </FormSheet>
   );
 }

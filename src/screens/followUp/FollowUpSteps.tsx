@@ -15,7 +15,7 @@ import { useFollowUpSteps } from './useFollowUpSteps';
 export function FollowUpSteps() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const steps = useFollowUpSteps();
+  const { steps, isLoaded } = useFollowUpSteps();
   const doneCount = steps.filter(step => step.isDone).length;
 
   return (
@@ -26,7 +26,7 @@ export function FollowUpSteps() {
             {t('followUp.steps.title')}
           </Text>
           <Text variant="label" color={colors.textSecondary}>
-            {t('followUp.steps.progress', { doneCount, totalCount: steps.length })}
+            {isLoaded && t('followUp.steps.progress', { doneCount, totalCount: steps.length })}
           </Text>
         </View>
         <View aria-hidden>

@@ -18,17 +18,20 @@ export interface FollowUpStep extends StepStatus {
   onPress(): void;
 }
 
-/** Returns the steps that apply to the event. A step's message being sent or scheduled does it. */
-export function useFollowUpSteps(): FollowUpStep[] {
+/**
+ * Returns the steps that apply to the event. A step is done once its message is sent or scheduled,
+ * which is unknown until `isLoaded`.
+ */
+export function useFollowUpSteps(): { steps: FollowUpStep[]; isLoaded: boolean } {
   const navigation = useNavigation();
   const event = useEvent();
-  const messages = useMessages(event.id, { isLive: true }).data ?? [];
+  const messages = useMessages(event.id, { isLive: true }).data;
   const content = useContent(event.id).data;
   const sponsors = useSponsors(event.id).data ?? [];
   const itemCount = content?.items.length ?? 0;
 
   function getStatus(template: Message['template'], hint: string): StepStatus {
-    const matches = messages.filter(message => message.template === template);
+    const matches = messages?.filter(message => message.template === template) ?? [];
     return getMessageStatus(matches, event.timeZone) ?? { isDone: false, detail: hint };
   }
 
@@ -72,7 +75,7 @@ export function useFollowUpSteps(): FollowUpStep[] {
       onPress: () => navigation.navigate('Sponsors'),
     },
   ];
-  return steps.filter(step => step !== false);
+  return { steps: steps.filter(step => step !== false), isLoaded: messages !== undefined };
 }
 
 function getMessageStatus(messages: Message[], timeZone: string): StepStatus | null {
