@@ -7,6 +7,7 @@ from django.core.management.base import BaseCommand, CommandError, CommandParser
 from django.db import connection, transaction
 from psycopg import sql
 
+from dev.seed.agenda import move_live_sessions_to_today
 from dev.seed.events import move_live_event_to_today
 from dev.seed.steps import SEED_STEPS
 from turnout.accounts.models import User
@@ -33,6 +34,7 @@ class Command(BaseCommand):
                 for seed_step in SEED_STEPS:
                     seed_step()
         move_live_event_to_today()
+        move_live_sessions_to_today()
 
 
 def create_database(*, drop_existing: bool) -> None:
