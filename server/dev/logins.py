@@ -1,5 +1,7 @@
 """Routes for the preview's panel and the end-to-end tests."""
 
+from ipaddress import ip_address
+
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -9,6 +11,7 @@ from turnout.accounts.serializers import AuthSessionSerializer
 from turnout.accounts.services import get_or_create_user, issue_token, update_profile
 from turnout.attendees.counts import IS_CHECKED_IN
 from turnout.attendees.models import Attendee
+from turnout.core.errors import ForbiddenError
 from turnout.core.serializers import EmailField, LineField, Serializer, validate_body
 from turnout.core.views import PublicView
 from turnout.portal.links import build_portal_url
@@ -22,8 +25,16 @@ class LoginSerializer(Serializer):
     display_name = LineField(required=False)
 
 
+class LoopbackView(PublicView):
+    """The dev server also listens on the LAN, for phones. These routes are not for the LAN."""
+
+    def check_permissions(self, request: Request) -> None:
+        if not ip_address(request.META["REMOTE_ADDR"]).is_loopback:
+            raise ForbiddenError("forbidden", "This route accepts only loopback requests.")
+
+
 @extend_schema(exclude=True)
-class LoginView(PublicView):
+class LoginView(LoopbackView):
     def get(self, request: Request) -> Response:
         return Response([login._asdict() for login in TEST_LOGINS])
 
@@ -38,7 +49,7 @@ class LoginView(PublicView):
 
 
 @extend_schema(exclude=True)
-class SamplePassView(PublicView):
+class SamplePassView(LoopbackView):
     def get(self, request: Request) -> Response:
         """Return passes of the event `eventId` in each state, or the pass of `attendeeId`."""
         attendees = Attendee.objects.exclude_deleted().select_related("ticket_type")
