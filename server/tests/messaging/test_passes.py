@@ -71,7 +71,7 @@ def test_unpaid_attendee_gets_the_payment_link_and_no_qr_code(mailoutbox):
     send_pass(attendee)
 
     [email] = mailoutbox
-    assert f"Pay for your ticket: {build_portal_url(attendee)}" in email.body
+    assert f"Pay for your ticket: {build_portal_url(attendee, 'portal-payment')}" in email.body
     assert find_part(email, "image/png") is None
 
 

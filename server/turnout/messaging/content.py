@@ -22,7 +22,7 @@ class Action(NamedTuple):
 
 VIEW_PAGE = Action("Open your event page")
 ACCEPT = Action("Accept the invitation", hint="You get your pass as soon as you accept.")
-PAY = Action("Pay for your ticket", hint="Your pass works once your payment arrives.")
+PAY = Action("Pay for your ticket", "portal-payment", "Your pass works once your payment arrives.")
 JOIN = Action(
     "Open your join page", hint="Press Join there when it’s time. The link is yours alone."
 )

@@ -71,6 +71,7 @@ export const messages = {
     other: 'Some couldn’t be delivered just now. Turnout will try them again shortly.',
   },
   log: {
+    nextReminder: 'Next automatic reminder',
     upcoming: 'Coming up',
     history: 'History',
     transactional: 'Sent one by one',

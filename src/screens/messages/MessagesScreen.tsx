@@ -42,11 +42,11 @@ export function MessagesScreen({ navigation }: EventScreenProps<'Messages'>) {
           onChange={setTab}
         />
       </View>
-      {tab === 'log' ? <SendLog /> : <Automations />}
+      {tab === 'log' ? <SendLog onShowAutomations={() => setTab('automations')} /> : <Automations />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 4, paddingHorizontal: spacing.gutter },
+  header: { gap: 4, paddingHorizontal: spacing.gutter, paddingBottom: 4 },
 });

@@ -2,21 +2,25 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
-import { type Message, useMessages } from '../../api/messages';
+import { type Message, useMessages, useMessagingSettings } from '../../api/messages';
+import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { IconWell } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { Section } from '../../components/Section';
 import { SkeletonCards } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { spacing, tones } from '../../constants/theme';
+import { useNow } from '../../hooks/useNow';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useEvent } from '../../navigation/EventContext';
-import { describeDelay } from './describeMessage';
+import { describeDelay, formatSendTime } from './describeMessage';
 import { MergedText } from './MergedText';
 import { MessageCard } from './MessageCard';
 
-export function SendLog() {
+export function SendLog({ onShowAutomations }: { onShowAutomations(): void }) {
   const { t } = useTranslation();
   const query = useMessages(useEvent().id, { isLive: useIsFocused() });
   const refresh = useRefresh(query.refetch);
@@ -38,6 +42,7 @@ export function SendLog() {
             </View>
           )}
           renderItem={({ item }) => <LogRow message={item} />}
+          ListHeaderComponent={<NextReminder onPress={onShowAutomations} />}
           ListEmptyComponent={
             <EmptyState
               icon="send"
@@ -52,6 +57,27 @@ export function SendLog() {
       )}
     </QueryView>
   );
+}
+
+/** A default reminder has no entry in the log until it is due. */
+function NextReminder({ onPress }: { onPress(): void }) {
+  const { t } = useTranslation();
+  const event = useEvent();
+  const now = useNow();
+  const dueAt = useMessagingSettings(event.id).data?.automations.find(
+    item => item.isEnabled && item.dueAt && Date.parse(item.dueAt) > now,
+  )?.dueAt;
+  return dueAt && event.status !== 'archived' ? (
+    <Card isList style={styles.nextReminder}>
+      <ListRow
+        title={t('messages.log.nextReminder')}
+        subtitle={formatSendTime(dueAt, event)}
+        leading={<IconWell name="alarm-clock" />}
+        onPress={onPress}
+        isLast
+      />
+    </Card>
+  ) : null;
 }
 
 interface LogSection {
@@ -96,6 +122,7 @@ function LogRow({ message }: { message: Message }) {
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.grid },
+  nextReminder: { marginVertical: 8 },
   row: { marginBottom: spacing.grid },
   skeleton: { flex: 1, overflow: 'hidden', paddingHorizontal: spacing.gutter, paddingTop: 8 },
 });

@@ -51,6 +51,6 @@
 {% endblock %}
 
 {% block footer %}
-  Sent with Turnout. Reply to this email to reach {{ event.owner.display_name|default:"the organizer" }}.
+  Sent with Turnout. Replies go to {{ event.owner.display_name|default:"the organizer" }}.
   {% if unsubscribe_url %}<br><a href="{{ unsubscribe_url }}" style="color:#666666">Unsubscribe from messages about this event</a>{% endif %}
 {% endblock %}
