@@ -130,7 +130,12 @@ test('emails', async ({ page, organizer }) => {
     ],
   });
   const { startsAt, endsAt } = event;
-  await organizer.createEvent({ name: 'Spring Meetup', startsAt, endsAt, registrationEnabled: true });
+  await organizer.createEvent({
+    name: 'Spring Meetup',
+    startsAt,
+    endsAt,
+    registrationEnabled: true,
+  });
   const path = { eventId: event.id };
 
   async function captureEmail(address: string, subject: RegExp, name: string): Promise<void> {
@@ -148,7 +153,12 @@ test('emails', async ({ page, organizer }) => {
   const email = generateEmail();
   const attendee = await organizer.addAttendee(event, { email, phone: generatePhoneNumber() });
   for (const { template, subject, emailBody } of templates.slice(1)) {
-    const body = { channel: 'email', template, subject: `${template} ${subject}`, body: emailBody } as const;
+    const body = {
+      channel: 'email',
+      template,
+      subject: `${template} ${subject}`,
+      body: emailBody,
+    } as const;
     await organizer.call('post', '/events/{eventId}/messages', { path, body });
   }
   for (const { template } of templates.slice(1)) {
@@ -160,7 +170,9 @@ test('emails', async ({ page, organizer }) => {
     path,
     body: {
       fileName: 'guests.csv',
-      contentBase64: btoa(`First name,Email,Phone\nLena,${invitedEmail},\nTom,,${generatePhoneNumber()}`),
+      contentBase64: btoa(
+        `First name,Email,Phone\nLena,${invitedEmail},\nTom,,${generatePhoneNumber()}`,
+      ),
       dryRun: false,
       sendInvitations: true,
     },

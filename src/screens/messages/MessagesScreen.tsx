@@ -42,7 +42,11 @@ export function MessagesScreen({ navigation }: EventScreenProps<'Messages'>) {
           onChange={setTab}
         />
       </View>
-      {tab === 'log' ? <SendLog onShowAutomations={() => setTab('automations')} /> : <Automations />}
+      {tab === 'log' ? (
+        <SendLog onShowAutomations={() => setTab('automations')} />
+      ) : (
+        <Automations />
+      )}
     </Screen>
   );
 }
