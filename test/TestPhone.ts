@@ -97,5 +97,7 @@ export async function flushTasks(): Promise<void> {
 }
 
 export function listSentOperations(server: InMemoryServer): Operation[] {
-  return server.listBodies('post /sync').flatMap(body => (body as { operations: Operation[] }).operations);
+  return server
+    .listBodies('post /sync')
+    .flatMap(body => (body as { operations: Operation[] }).operations);
 }

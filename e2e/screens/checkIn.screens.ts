@@ -163,7 +163,7 @@ test('sync status and review', async ({ phone, organizer }) => {
   await phone.goBack();
   await phone.goBack();
   await phone.press('Sync status');
-  await expect(phone.getText('Saved on this phone.')).toBeHidden();
+  await expect(phone.page.getByRole('alert')).not.toBeInViewport();
   await capture(phone.page, 'sync-offline');
 
   await organizer.call('delete', '/events/{eventId}/attendees/{attendeeId}', {

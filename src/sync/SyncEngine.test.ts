@@ -275,7 +275,11 @@ describe('sessions', () => {
     server.addRoute('post', '/sync', async ({ body }) => {
       phone.terminate();
       await phone.engine.state.deleteCachesExcept([]);
-      const results = body.operations.map(({ id }) => ({ id, status: 'applied' as const, attendee }));
+      const results = body.operations.map(({ id }) => ({
+        id,
+        status: 'applied' as const,
+        attendee,
+      }));
       return { results, serverTime: getIsoTime() };
     });
 

@@ -186,7 +186,9 @@ describe('offline', () => {
     phone.goOffline();
 
     await undoCheckIns(phone.engine, attendee, [id]);
-    expect(phone.snapshot.byId.get(attendee.id)?.checkIns).toMatchObject([{ undoneByName: 'Maya' }]);
+    expect(phone.snapshot.byId.get(attendee.id)?.checkIns).toMatchObject([
+      { undoneByName: 'Maya' },
+    ]);
     await phone.goOnline();
 
     expect(isCheckedIn(getServerRow())).toBe(false);

@@ -30,7 +30,9 @@ async function openWithFailedCheckIn(): Promise<InMemoryServer> {
   let attemptCount = 0;
   server.addRoute('post', '/sync', ({ body }) => ({
     results: body.operations.map(({ id }) =>
-      attemptCount++ === 0 ? { id, status: 'rejected', code: 'forbidden' } : { id, status: 'applied' },
+      attemptCount++ === 0
+        ? { id, status: 'rejected', code: 'forbidden' }
+        : { id, status: 'applied' },
     ),
     serverTime: getIsoTime(),
   }));
