@@ -32,7 +32,7 @@ test('all badges become one PDF in the background', async ({ phone, organizer, r
   const event = await organizer.createEvent();
   await organizer.addAttendee(event);
   await phone.openEvent(organizer.email, event.name);
-  await phone.press('More actions');
+  await phone.press('Event settings');
   await phone.press('Print all badges');
 
   await phone.press('Make the PDF');

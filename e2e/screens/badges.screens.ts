@@ -18,6 +18,9 @@ test('badge', async ({ phone, organizer, context }) => {
     await expect(preview).toHaveAttribute('aria-busy', 'false', { timeout: 30_000 });
     await capture(phone.page, `badge-${name}`);
   }
+  await context.addInitScript(() => {
+    window.print = () => undefined;
+  });
   const printPagePromise = context.waitForEvent('page');
   await phone.press(/^Print$/);
   const printPage = await printPagePromise;
@@ -38,7 +41,7 @@ test('badge', async ({ phone, organizer, context }) => {
 
 test('all badges', async ({ phone }) => {
   await phone.openEvent(SEED.organizerEmail, SEED.liveEventName);
-  await phone.press('More actions');
+  await phone.press('Event settings');
   await phone.press('Print all badges');
   await expect(phone.getText('sorted by last name')).toBeVisible();
   await capture(phone.page, 'all-badges');
@@ -51,7 +54,7 @@ test('all badges', async ({ phone }) => {
 
 test('all badges with no attendees', async ({ phone, organizer }) => {
   await phone.openEvent(organizer.email, (await organizer.createEvent()).name);
-  await phone.press('More actions');
+  await phone.press('Event settings');
   await phone.press('Print all badges');
   await expect(phone.getText('No badges yet')).toBeVisible();
   await capture(phone.page, 'all-badges-empty');

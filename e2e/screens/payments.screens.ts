@@ -111,7 +111,8 @@ test('attendee payments', async ({ phone, organizer, browser }) => {
   await capture(phone.page, 'payments-offline');
   await phone.setAirplaneMode(false);
 
-  await phone.openEvent(organizer.email, event.name);
+  await phone.launch();
+  await phone.press(event.name);
   await phone.press(/^Review$/);
   await expect(phone.getText('Paid too much')).toBeVisible();
   await capture(phone.page, 'payments-flagged');

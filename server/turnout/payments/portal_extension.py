@@ -16,4 +16,4 @@ def get_links(attendee: Attendee) -> list[PortalLink]:
     if attendee.payment_status not in (PaymentStatus.PAID, PaymentStatus.REFUNDED):
         return []
     url = reverse("portal-payment", args=[attendee.portal_token])
-    return [PortalLink("receipt", "Payment and receipt", url)]
+    return [PortalLink("receipt-text", "Payment and receipt", url)]

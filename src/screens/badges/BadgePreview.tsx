@@ -8,7 +8,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { colors, radii, shadows, sizes, spacing } from '../../constants/theme';
 
 const ASPECT_RATIOS: Record<BadgeSize, number> = { '4x3': 4 / 3, a6: 105 / 148, label: 100 / 62 };
-const STAGE_HEIGHT_RATIO = 0.42;
+const STAGE_HEIGHT_RATIO = 0.38;
 
 interface BadgePreviewProps {
   /** Undefined while the link is loading. */

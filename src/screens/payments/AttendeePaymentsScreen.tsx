@@ -99,7 +99,9 @@ function PaymentHistory({ statement }: { statement: PaymentStatement }) {
     const message = t(
       statement.amountOwedCents > 0 ? 'payments.noPaymentsOwed' : 'payments.noPaymentsFree',
     );
-    return <EmptyState icon="receipt" title={t('payments.noPaymentsTitle')} message={message} />;
+    return (
+      <EmptyState icon="receipt-text" title={t('payments.noPaymentsTitle')} message={message} />
+    );
   }
   return (
     <Section title={t('payments.history')}>

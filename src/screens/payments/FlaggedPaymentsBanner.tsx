@@ -23,5 +23,7 @@ function FlaggedCountBanner({ eventId }: { eventId: string }) {
     label: t('payments.review'),
     onPress: () => navigation.navigate('FlaggedPayments'),
   };
-  return <Banner icon="receipt" message={t('payments.flaggedCount', { count })} action={action} />;
+  return (
+    <Banner icon="receipt-text" message={t('payments.flaggedCount', { count })} action={action} />
+  );
 }

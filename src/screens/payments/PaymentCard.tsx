@@ -30,7 +30,7 @@ const STATUS_TONES = {
 export function PaymentCard({ payment }: { payment: Payment }) {
   const event = useEvent();
   const isOnline = useIsOnline();
-  const refund = useAction(() => confirmAndRefund(event.id, payment));
+  const refund = useAction(() => sendRefund(event.id, payment));
   const dismiss = useAction(() => dismissPaymentReview(event.id, payment));
   const { method, reviewReason, recordedByName, refundedAt } = payment;
   const isComplimentary = method === 'complimentary';
@@ -69,7 +69,7 @@ export function PaymentCard({ payment }: { payment: Payment }) {
           variant="dangerText"
           isDisabled={!isOnline}
           isLoading={refund.isRunning}
-          onPress={refund.run}
+          onPress={async () => (await confirmRefund(payment)) && refund.run()}
         />
       )}
     </Card>
@@ -89,7 +89,7 @@ function getStatusChip(payment: Payment): ChipProps {
   return { label: t(`payments.status.${payment.status}`), tone: STATUS_TONES[payment.status] };
 }
 
-async function confirmAndRefund(eventId: string, payment: Payment): Promise<void> {
+function confirmRefund(payment: Payment): Promise<boolean> {
   const isComplimentary = payment.method === 'complimentary';
   const amount = formatMoney(payment.amountCents, payment.currency);
   const moneyEffect = t(
@@ -99,15 +99,15 @@ async function confirmAndRefund(eventId: string, payment: Payment): Promise<void
     payment.refundCancelsPass ? 'payments.refundCancelsPass' : 'payments.refundKeepsPass',
     { name: payment.attendeeName },
   );
-  const isConfirmed = await confirmAction({
+  return confirmAction({
     title: isComplimentary ? t('payments.revokeTitle') : t('payments.refundTitle', { amount }),
     message: isComplimentary ? passEffect : `${moneyEffect} ${passEffect}`,
     confirmLabel: t(isComplimentary ? 'payments.revoke' : 'payments.refund'),
     isDestructive: true,
   });
-  if (!isConfirmed) {
-    return;
-  }
+}
+
+async function sendRefund(eventId: string, payment: Payment): Promise<void> {
   const result = await refundPayment(eventId, payment);
   if (result?.refundStatus === 'failed') {
     showErrorToast(t('errors.payment_provider_refused'));

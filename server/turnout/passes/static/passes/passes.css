@@ -15,3 +15,6 @@
 .print-note {
   text-align: center;
 }
+.wallet-button {
+  padding-inline: 8px;
+}

@@ -1,5 +1,6 @@
 .payment-summary {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 10px;
   margin: 0;
 }
@@ -18,7 +19,7 @@
   font-weight: 600;
   text-align: right;
 }
-.payment-summary .amount {
+.payment-amount {
   white-space: nowrap;
 }
 .payment-summary .total {

@@ -14,9 +14,9 @@
 </section>
 <dl class="card payment-summary">
   <div><dt>Attendee</dt><dd><bdi>{{ attendee.full_name }}</bdi></dd></div>
-  <div><dt>{{ attendee.ticket_type.name }}</dt><dd class="amount">{{ price }}</dd></div>
-  {% for row in history %}<div><dt>{{ row.label }}</dt><dd class="amount">{{ row.amount }}</dd></div>{% endfor %}
-  {% if amount_owed %}<div class="total"><dt>To pay</dt><dd class="amount">{{ amount_owed }}</dd></div>{% endif %}
+  <div><dt>{{ attendee.ticket_type.name }}</dt><dd class="payment-amount">{{ price }}</dd></div>
+  {% for row in history %}<div><dt>{{ row.label }}</dt><dd class="payment-amount">{{ row.amount }}</dd></div>{% endfor %}
+  {% if amount_owed %}<div class="total"><dt>To pay</dt><dd class="payment-amount">{{ amount_owed }}</dd></div>{% endif %}
 </dl>
 {% if display.action %}
   <form method="post">
