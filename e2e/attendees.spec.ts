@@ -31,7 +31,7 @@ test('acceptance 3: a CSV of 5 rows previews 3 valid, 1 duplicate and 1 invalid,
   await chooseFile(phone, 'guests.csv', rows.join('\n'));
   await phone.press('Preview 5 rows');
   await expect(phone.page.getByRole('tab', { name: '3 Valid' })).toBeVisible();
-  await expect(phone.getText('1 more person than you have seats for')).toBeVisible();
+  await expect(phone.getText('no seat left for 1 person')).toBeVisible();
   await phone.page.getByRole('tab', { name: '1 Duplicate' }).click();
   await expect(phone.getText('Same email as row 2')).toBeVisible();
   await phone.page.getByRole('tab', { name: '1 Invalid' }).click();
@@ -55,7 +55,9 @@ test('an export imports into a new event unchanged', async ({ phone, organizer }
   await phone.press('More actions');
   const content = await readSharedFile(phone, 'Export as CSV');
 
-  await openAttendees(phone, organizer, target);
+  await phone.launch();
+  await phone.press(target.name);
+  await phone.press(/^Attendees/);
   await phone.press(/^Import$/);
   await chooseFile(phone, 'export.csv', content);
   await phone.press('Preview 1 row');

@@ -52,7 +52,8 @@ test('attendees during the first download', async ({ phone }) => {
   await phone.press(/^Attendees/);
   await capture(phone.page, 'attendees-loading');
   await phone.page.route('**/attendees*', route => route.abort());
-  await phone.openEvent(SEED.organizerEmail, SEED.liveEventName);
+  await phone.launch();
+  await phone.press(SEED.liveEventName);
   await phone.press(/^Attendees/);
   await expect(phone.getButton('Try again')).toBeVisible();
   await capture(phone.page, 'attendees-error');

@@ -123,6 +123,13 @@ def test_ticket_names_match_in_any_case_and_others_take_the_default(event, owner
     assert [item["ticketTypeId"] for item in result["ticketNames"]] == [str(vip.id), None]
 
 
+@pytest.mark.parametrize(("name", "is_vip"), [("VIP.", True), ("ＶＩＰ", True), ("VIP+", False)])
+def test_ticket_name_matches_despite_how_it_was_typed(event, owner_client, vip, name, is_vip):
+    result = preview_import(owner_client, event, f"Name,Email,Ticket\nAda,ada@example.org,{name}")
+
+    assert (result["rows"][0]["ticketTypeId"] == str(vip.id)) == is_vip
+
+
 def test_ticket_type_mapping_overrides_the_names(event, owner_client, vip):
     mapping = [{"name": "Early bird", "ticketTypeId": str(vip.id)}]
 

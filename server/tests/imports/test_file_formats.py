@@ -70,6 +70,15 @@ def test_delimiter_is_detected(read_names, delimiter):
     assert read_names(ACCENTED_LIST.replace(",", delimiter)) == ACCENTED_NAMES
 
 
+def test_german_excel_file_is_read():
+    event = create_event(country_code="DE")
+    content = "Vorname;Nachname;E-Mail;Telefon\r\nJörg;Weiß;;030 23125 004\r\n;;;\r\n"
+
+    confirm_import(create_client(event.owner), event, content.encode("cp1252"))
+
+    assert list_people(event) == [("Jörg", "Weiß", None, "+493023125004")]
+
+
 def test_commas_in_cells_do_not_hide_the_semicolon_delimiter(read_names):
     content = "Name;Email;Firma\nRuiz, Ben;ben@example.org;Atlas, Orbit, Kite, S.L.\n"
 

@@ -25,6 +25,7 @@ ORDER_HEADER = BUYER_HEADER + "Attendee first name,Attendee last name,Attendee e
         (["Nombre", "Apellidos", "Teléfono"], ["first_name", "last_name", "phone"]),
         (["Nom", "Prénom", "Société"], ["last_name", "first_name", "company"]),
         (["firstName", "LASTNAME", "email2"], ["first_name", "last_name", "email"]),
+        (["Phone （mobile only）", "Email [work]"], ["phone", "email"]),
         (["Name (First)", "Name (Last)"], ["first_name", "last_name"]),
         (["Name", "Event name", "Emergency phone", "Notes"], ["full_name", None, None, None]),
     ],
@@ -46,6 +47,14 @@ def test_columns_are_matched_by_header(header, expected_fields):
 )
 def test_full_name_is_split(full_name, expected):
     assert split_full_name(full_name) == expected
+
+
+def test_full_name_fills_in_for_blank_name_columns(event, owner_client):
+    content = "name,first_name,last_name,email\nLucas Moreau,,,lucas@example.org\n"
+
+    confirm_import(owner_client, event, content)
+
+    assert list_people(event) == [("Lucas", "Moreau", "lucas@example.org", None)]
 
 
 def test_columns_come_with_sample_values(event, owner_client):
@@ -172,6 +181,12 @@ def test_row_without_an_email_is_a_duplicate_when_its_phone_matches(event, owner
     [row] = preview_import(owner_client, event, HEADER + "Ada,Lin,,020 7946 0018\n")["rows"]
 
     assert row["reason"] == "known_phone"
+
+
+def test_one_phone_written_in_two_ways_is_a_duplicate(event, owner_client):
+    content = HEADER + "Eli,Stone,,020 7946 0019\nEli,Stone,,+44 20 7946 0019\n"
+
+    assert preview_import(owner_client, event, content)["rows"][1]["reason"] == "repeated_phone"
 
 
 def test_people_with_their_own_emails_may_share_a_phone(event, owner_client):

@@ -76,7 +76,7 @@ def _parse_header(index: int, text: str) -> Column:
         subject = Subject.BUYER
     # The parentheses matter in "Name (Last)", and not in "Phone (with area code)".
     field = FIELD_BY_HEADER.get(_get_header_key(header)) or FIELD_BY_HEADER.get(
-        _get_header_key(re.sub(r"\(.*\)|\[.*\]", "", header))
+        _get_header_key(re.sub(r"[(\[（].*[)\]）]", "", header))
     )
     return Column(index, header, field, subject, bool(words & vocabulary.MOBILE_QUALIFIERS))
 

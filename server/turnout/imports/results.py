@@ -15,6 +15,7 @@ from turnout.imports.columns import Column
 from turnout.imports.plans import ImportPlan
 from turnout.imports.rows import ImportRow
 from turnout.imports.uploads import Upload
+from turnout.imports.vocabulary import get_ticket_key
 
 SAMPLE_VALUE_COUNT = 3
 MAX_TICKET_NAME_COUNT = 30
@@ -43,7 +44,8 @@ def build_result(
 
 
 def _describe_column(upload: Upload, column: Column) -> dict[str, Any]:
-    values = filter(None, (record.cells[column.index] for record in upload.table.rows))
+    cells = (record.cells[column.index] for record in upload.table.rows)
+    values = dict.fromkeys(filter(None, cells))
     return {
         "index": column.index,
         "header": column.header,
@@ -54,11 +56,11 @@ def _describe_column(upload: Upload, column: Column) -> dict[str, Any]:
 
 def _describe_ticket_names(upload: Upload) -> list[dict[str, Any]]:
     names = [row.ticket_name for row in upload.rows if row.ticket_name]
-    first_spellings = {name.casefold(): name for name in reversed(names)}
+    first_spellings = {get_ticket_key(name): name for name in reversed(names)}
     ids_by_name = {name: item.id for name, item in upload.ticket_types_by_name.items()}
     return [
         {"name": first_spellings[name], "rowCount": count, "ticketTypeId": ids_by_name.get(name)}
-        for name, count in Counter(map(str.casefold, names)).most_common(MAX_TICKET_NAME_COUNT)
+        for name, count in Counter(map(get_ticket_key, names)).most_common(MAX_TICKET_NAME_COUNT)
     ]
 
 

@@ -99,8 +99,8 @@ def _read_records(text: str, delimiter: str) -> Iterator[Record]:
             number, start_offset, line_count = number + 1, stream.tell(), reader.line_num
             if line_count > MAX_LINE_COUNT:
                 raise _build_row_limit_error()
-            if any(raw_cells) and (cells := _clean_cells(raw_cells)):
-                _require_column_limit(cells)
+            _require_column_limit(raw_cells)
+            if any(raw_cells) and (cells := _clean_cells(raw_cells[:MAX_COLUMN_COUNT])):
                 yield Record(number, cells)
     except csv.Error as error:
         code = "import_unclosed_quote" if reader.line_num > line_count + 1 else "import_long_cell"
@@ -119,7 +119,7 @@ def _require_closed_quotes(record_text: str, delimiter: str) -> None:
 
 
 def _require_column_limit(cells: Sequence[str]) -> None:
-    if len(cells) > MAX_COLUMN_COUNT:
+    if any(cells[MAX_COLUMN_COUNT:]):
         raise ServiceError(
             "import_too_many_columns",
             f"A row has {len(cells)} columns. The limit is {MAX_COLUMN_COUNT}.",

@@ -9,7 +9,7 @@ from turnout.events.models import Event, TicketType
 from turnout.imports.columns import Column, match_columns
 from turnout.imports.rows import ImportRow, RowParser
 from turnout.imports.tables import Table, read_table
-from turnout.imports.vocabulary import ImportField
+from turnout.imports.vocabulary import ImportField, get_ticket_key
 
 SAMPLE_ROW_COUNT = 50
 
@@ -19,12 +19,12 @@ class Upload:
     table: Table
     columns: list[Column]
     rows: list[ImportRow]
-    # By the casefolded ticket name in the file. Other names get `default_ticket_type`.
+    # By `get_ticket_key` of the name in the file. Other names get `default_ticket_type`.
     ticket_types_by_name: dict[str, TicketType]
     default_ticket_type: TicketType
 
     def get_ticket_type(self, row: ImportRow) -> TicketType:
-        return self.ticket_types_by_name.get(row.ticket_name.casefold(), self.default_ticket_type)
+        return self.ticket_types_by_name.get(get_ticket_key(row.ticket_name), self.default_ticket_type)
 
 
 def parse_upload(
@@ -49,7 +49,7 @@ def parse_upload(
         columns=columns,
         rows=[parser.parse_row(record) for record in table.rows],
         ticket_types_by_name={
-            name.casefold(): _get_ticket_type(ticket_types, type_id, field="ticketTypeMapping")
+            get_ticket_key(name): _get_ticket_type(ticket_types, type_id, field="ticketTypeMapping")
             for name, type_id in (*ids_by_name.items(), *(ticket_type_mapping or {}).items())
         },
         default_ticket_type=_get_ticket_type(

@@ -23,6 +23,11 @@ def normalize_text(text: str) -> str:
     return " ".join(re.findall(r"[^\W_]+", re.sub("[\u0300-\u036f]", "", decomposed_text)))
 
 
+def get_ticket_key(name: str) -> str:
+    """Return the form in which ticket names are compared. Signs stay, as in "VIP+"."""
+    return unicodedata.normalize("NFKC", name).casefold().rstrip(".")
+
+
 def _split_words(text: str) -> frozenset[str]:
     return frozenset(normalize_text(text).split())
 

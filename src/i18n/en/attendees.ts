@@ -1,6 +1,7 @@
 export const attendees = {
   title: 'Attendees',
   search: 'Name, email, phone or company',
+  searchPlaceholder: 'Name, email or phone',
   import: 'Import',
   emptyTitle: 'No one on the list yet',
   emptyMessage: 'Import the list you already have, or add people one at a time.',
@@ -20,8 +21,6 @@ export const attendees = {
     invited: 'Invited',
   },
   filters: 'Filters',
-  filterCount_one: '1 filter',
-  filterCount_other: '{{count, number}} filters',
   clearFilters: 'Clear filters',
   showMatches_one: 'Show 1 person',
   showMatches_other: 'Show {{count, number}} people',

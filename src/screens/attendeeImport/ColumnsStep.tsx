@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { describeError } from '../../i18n/describeError';
+import { joinDetails } from '../../i18n/formatText';
 import { useEvent } from '../../navigation/EventContext';
 import { useIsOnline } from '../../stores/network';
 import { FileCard } from './FileCard';
@@ -123,7 +124,7 @@ export function ColumnsStep(props: ColumnsStepProps) {
                 column.header ||
                 t('attendeeImport.unnamedColumn', { letters: getColumnLetters(column.index) })
               }
-              detail={column.samples.join(', ')}
+              detail={joinDetails(...column.samples)}
               options={options}
               value={column.field}
               onChange={field => changeField(column, field)}

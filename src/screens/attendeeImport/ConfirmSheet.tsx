@@ -7,6 +7,7 @@ import {
   type ImportMapping,
   type ImportResult,
 } from '../../api/imports';
+import { useIsAutomationEnabled } from '../../api/messages';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ChoiceChips } from '../../components/ChoiceChips';
@@ -34,7 +35,7 @@ export function ConfirmSheet({ file, result, mapping, onImported, onClose }: Con
   const event = useEvent();
   const engine = useSyncEngine();
   const isOnline = useIsOnline();
-  const areInvitationsEnabled = true;
+  const areInvitationsEnabled = useIsAutomationEnabled(event.id, 'invitation');
   const [status, setStatus] = useState<(typeof STATUSES)[number]>('invited');
   const [markPaid, setMarkPaid] = useState(false);
   const [isSendingChosen, setIsSendingChosen] = useState(true);

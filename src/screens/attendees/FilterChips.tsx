@@ -1,14 +1,16 @@
+import { t } from 'i18next';
 import React, { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import type { Event } from '../../api/types';
 import { ChoiceChip } from '../../components/ChoiceChips';
 import { spacing } from '../../constants/theme';
+import { findTicketType } from '../../domain/events';
 import { formatCount } from '../../i18n/formatNumber';
+import { joinDetails } from '../../i18n/formatText';
 import { useEvent } from '../../navigation/EventContext';
 import { useAttendeeSnapshot } from '../../sync/hooks';
 import {
   type AttendeeFilter,
-  countCriteria,
   FILTER_PRESETS,
   filterAttendees,
   type FilterPreset,
@@ -26,7 +28,6 @@ interface FilterChipsProps {
 
 /** The common filters with their totals. The totals ignore the search, so typing recounts nothing. */
 export const FilterChips = memo(({ filter, onChange, onOpenSheet }: FilterChipsProps) => {
-  const { t } = useTranslation();
   const event = useEvent();
   const { attendees } = useAttendeeSnapshot();
   const chips = useMemo(() => {
@@ -50,7 +51,7 @@ export const FilterChips = memo(({ filter, onChange, onOpenSheet }: FilterChipsP
     >
       {!selectedChip && (
         <ChoiceChip
-          label={t('attendees.filterCount', { count: countCriteria(filter) })}
+          label={describeFilter(event, filter)}
           isSelected
           onPress={onOpenSheet}
         />
@@ -66,6 +67,17 @@ export const FilterChips = memo(({ filter, onChange, onOpenSheet }: FilterChipsP
     </ScrollView>
   );
 });
+
+/** As in "Unpaid · Workshop pass". */
+function describeFilter(event: Event, filter: AttendeeFilter): string {
+  const { status, attendance, ticketTypeId, mode } = filter;
+  return joinDetails(
+    status && t(`common.attendeeStatus.${status}`),
+    attendance && t(`attendees.attendance.${attendance}`),
+    ticketTypeId && findTicketType(event, ticketTypeId)?.name,
+    mode && t(`common.mode.${mode}`),
+  );
+}
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, marginTop: 6 },

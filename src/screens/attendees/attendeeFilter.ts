@@ -1,7 +1,7 @@
 import type { AttendanceMode, Attendee, Event } from '../../api/types';
 import { hasAttended, isCancelled } from '../../domain/attendees';
 
-export const STATUS_PREDICATES = {
+const STATUS_PREDICATES = {
   invited: (attendee: Attendee) => attendee.status === 'invited',
   registered: (attendee: Attendee) => attendee.status !== 'invited' && !isCancelled(attendee),
   paid: (attendee: Attendee) => attendee.status === 'paid',
