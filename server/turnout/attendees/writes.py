@@ -1,10 +1,9 @@
-"""Attendee writes that stamp the change feed's revision. They require `lock_event`."""
+"""Attendee writes that stamp the change feed's revision. Each requires `lock_event`."""
 
-from collections.abc import Collection, Iterable
+from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from django.db import connection
 from django.utils import timezone
 
 from turnout.attendees.models import Attendee
@@ -25,18 +24,3 @@ def stamp_attendees(*, event_id: UUID, attendee_ids: Collection[UUID], **fields:
         revision=revision, updated_at=timezone.now(), **fields
     )
     return revision
-
-
-def copy_attendees(attendees: Iterable[Attendee], *, revision: int) -> None:
-    """Insert new attendees with COPY, which is several times faster than `bulk_create`.
-
-    It needs no lock itself. Before the commit, the caller takes `lock_event` and advances the
-    event's counter to `revision`.
-    """
-    fields = Attendee._meta.concrete_fields
-    columns = ", ".join(str(field.column) for field in fields)
-    statement = f"COPY {Attendee._meta.db_table} ({columns}) FROM STDIN"
-    with connection.cursor() as cursor, cursor.copy(statement) as copy:
-        for attendee in attendees:
-            attendee.revision = revision
-            copy.write_row([getattr(attendee, field.attname) for field in fields])

@@ -13,7 +13,7 @@ from django.utils import timezone
 from turnout.attendees.models import Attendee, AttendeeSource
 from turnout.attendees.pricing import assign_ticket_type
 from turnout.attendees.seats import SeatLedger, assign_seat
-from turnout.attendees.writes import copy_attendees
+from turnout.core.bulk import copy_instances
 from turnout.core.errors import ConflictError, NotFoundError
 from turnout.events.locking import advance_revision, lock_event
 from turnout.events.models import Event, EventRevision
@@ -63,9 +63,9 @@ def _attempt_import(event: Event, upload: Upload, options: ImportOptions) -> Imp
     if not plan.valid_rows:
         return plan
 
-    attendees = _build_attendees(event, upload, plan, options)
+    attendees = _build_attendees(event, upload, plan, options, revision=import_revision)
     seat_holders = [attendee for attendee in attendees if attendee.holds_seat]
-    copy_attendees(attendees, revision=import_revision)
+    copy_instances(Attendee, attendees)
     record_import_payments(attendees=attendees)
     if options.sends_messages:
         invitees = [attendee for attendee in attendees if not attendee.holds_seat]
@@ -109,7 +109,7 @@ def _read_revision_counter(event: Event) -> EventRevision:
 
 
 def _build_attendees(
-    event: Event, upload: Upload, plan: ImportPlan, options: ImportOptions
+    event: Event, upload: Upload, plan: ImportPlan, options: ImportOptions, *, revision: int
 ) -> list[Attendee]:
     now = timezone.now()
     attendees = []
@@ -125,6 +125,7 @@ def _build_attendees(
             company=row.company,
             staff_note=row.staff_note,
             amount_paid_cents=ticket_type.price_cents if options.is_paid else 0,
+            revision=revision,
             created_at=now,
             updated_at=now,
         )
