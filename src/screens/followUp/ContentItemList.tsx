@@ -59,9 +59,8 @@ export function ContentItemList({ content }: { content: EventContent }) {
               item.audience === 'attended' && t('followUp.content.audience.attended'),
             )}
             leading={<IconWell name={item.kind} />}
-            isDisabled={!isOnline}
             isLast={index === items.length - 1}
-            onPress={() => setTarget({ item })}
+            onPress={isOnline ? () => setTarget({ item }) : undefined}
           />
         ))}
       </Card>

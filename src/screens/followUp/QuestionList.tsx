@@ -107,10 +107,9 @@ export function QuestionList({ survey }: { survey: Survey }) {
                 t('followUp.survey.answers', { count: question.answerCount }),
             )}
             leading={<IconWell name={KIND_ICONS[question.kind]} />}
-            trailing={<Icon name="ellipsis" size={18} color={colors.textSecondary} />}
-            isDisabled={!isOnline}
+            trailing={isOnline && <Icon name="ellipsis" size={18} color={colors.textSecondary} />}
             isLast={index === questions.length - 1}
-            onPress={() => setMenuQuestion(question)}
+            onPress={isOnline ? () => setMenuQuestion(question) : undefined}
           />
         ))}
       </Card>

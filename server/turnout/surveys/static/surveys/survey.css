@@ -38,6 +38,12 @@
 .survey-scale label {
   flex: 0 0 calc((100% - 31px) / 6);
 }
+/* Six 44 px targets no longer fit in a row. */
+@media (max-width: 368px) {
+  .survey-scale label {
+    flex-basis: calc((100% - 19px) / 4);
+  }
+}
 .survey-stars label {
   flex: 1;
 }
