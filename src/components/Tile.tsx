@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     gap: 10,
-    padding: 12,
+    padding: 10,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.tile,
