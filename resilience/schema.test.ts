@@ -7,9 +7,9 @@ import { BENCHMARK_STACK } from '../dev/stack';
 
 const CHECKS =
   'not_a_server_error,status_code_conformance,content_type_conformance,response_schema_conformance';
-/** These end the session or the event on which the other requests depend. */
+/** These end the session, event or attendee on which the other requests depend. */
 const TERMINAL_OPERATIONS =
-  'authSignOutCreate|meDestroy|eventsDestroy|eventsArchiveCreate|eventsEraseCreate';
+  'authSignOutCreate|meDestroy|eventsDestroy|eventsAttendeesDestroy|eventsArchiveCreate|eventsEraseCreate';
 
 test('Schemathesis finds no server error and no response outside the schema', async context => {
   const cluster = new Cluster(BENCHMARK_STACK);
