@@ -14,5 +14,7 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   testTimeout: 30_000,
+  // d3 resolves to .mjs files, which the preset does not transform.
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
 };
