@@ -36,7 +36,7 @@ test('acceptance 7: two offline phones admit one pass, and both show the conflic
     [secondPhone, 'Maya Okonkwo', 'you'],
   ] as const) {
     await device.press('Sync status');
-    await expect(device.getButton(/Amara Okafor.*let in 2 times/)).toBeVisible();
+    await expect(device.getButton(/Amara Okafor.*Two doors let this pass in/)).toBeVisible();
     await expect(device.getText(`by ${firstName}`).locator('..')).toContainText('Counted');
     await expect(device.getText(`by ${secondName}`).locator('..')).toContainText('Duplicate');
   }

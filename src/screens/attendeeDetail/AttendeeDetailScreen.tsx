@@ -162,6 +162,6 @@ function ContactCard({ attendee: { email, phone } }: { attendee: Attendee }) {
 
 const styles = StyleSheet.create({
   profile: { alignItems: 'center', gap: 2, paddingVertical: 8 },
-  name: { marginTop: 8 },
+  name: { alignSelf: 'stretch', marginTop: 8 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8, marginTop: 8 },
 });

@@ -9,7 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { describeCheckIn } from '../../components/scanning/describeCheckIn';
 import { Section } from '../../components/Section';
 import type { Tone } from '../../constants/theme';
-import { isAdmission, listAdmissions } from '../../domain/attendees';
+import { isAdmission, isCancelled, listAdmissions } from '../../domain/attendees';
 import { listDuplicateAdmissions } from '../../domain/review';
 import { joinDetails } from '../../i18n/formatText';
 import { formatRecentTime } from '../../i18n/formatTime';
@@ -40,7 +40,8 @@ export function AttendeeHistory({ attendee }: { attendee: Attendee }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const entries = listEntries(attendee);
   const visibleEntries = isExpanded ? entries : entries.slice(0, COLLAPSED_ENTRY_COUNT);
-  const hasSeveralAdmissions = listAdmissions(attendee).length > 1;
+  // Otherwise the screen's main action undoes the only admission.
+  const hasUndoButtons = isCancelled(attendee) || listAdmissions(attendee).length > 1;
 
   return (
     <Section title={t('attendeeDetail.history')}>
@@ -52,7 +53,7 @@ export function AttendeeHistory({ attendee }: { attendee: Attendee }) {
             subtitle={joinDetails(describeTime({ checkIn, ...entry }, event, user), entry.note)}
             leading={<IconWell name={entry.icon} tone={entry.tone} />}
             trailing={
-              hasSeveralAdmissions &&
+              hasUndoButtons &&
               checkIn &&
               isAdmission(checkIn) && (
                 <IconButton

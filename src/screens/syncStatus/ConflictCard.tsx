@@ -21,7 +21,11 @@ export function ConflictCard({ attendee }: { attendee: Attendee }) {
     <ListCard>
       <AttendeeLink
         attendee={attendee}
-        subtitle={t('syncStatus.conflict', { count: admissions.length })}
+        subtitle={
+          admissions.length === 2
+            ? t('syncStatus.admittedTwice')
+            : t('syncStatus.admittedRepeatedly', { count: admissions.length })
+        }
         isLast
       />
       <View style={styles.scans}>

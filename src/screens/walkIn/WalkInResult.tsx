@@ -93,7 +93,7 @@ function PaymentCard({
   return (
     <Card style={styles.payment}>
       <Avatar name={name} size={64} />
-      <Text variant="title" align="center">
+      <Text variant="title" align="center" style={styles.name}>
         {name}
       </Text>
       <Text color={colors.textSecondary} align="center">
@@ -157,5 +157,6 @@ function GuestLinks({ attendee, hasBadge }: { attendee: Attendee; hasBadge: bool
 
 const styles = StyleSheet.create({
   payment: { alignItems: 'center', gap: 8, paddingTop: spacing.gutter },
+  name: { alignSelf: 'stretch' },
   button: { alignSelf: 'stretch', marginTop: 8 },
 });
