@@ -56,6 +56,13 @@ def test_personal_page_shows_only_the_latest_announcement(event, client, portal_
     assert "Doors are open" not in html
 
 
+def test_personal_page_drops_the_announcement_once_the_event_has_closed(event, client, portal_path):
+    post_announcement(event, "Lunch is served")
+
+    with time_machine.travel(event.closes_at + timedelta(minutes=1)):
+        assert "Lunch is served" not in client.get(portal_path).text
+
+
 def test_personal_page_links_to_the_agenda_once_it_has_a_session(event, client, portal_path):
     assert "Agenda and speakers" not in client.get(portal_path).text
 

@@ -9,7 +9,7 @@ from django.views import View
 
 from turnout.agenda.models import Session
 from turnout.agenda.photos import get_photo_path
-from turnout.agenda.selectors import get_agenda
+from turnout.agenda.selectors import find_current_announcement, get_agenda
 from turnout.events.formatting import format_zone_name
 from turnout.portal.base_views import AttendeeView
 
@@ -34,7 +34,7 @@ class LatestAnnouncementView(AttendeeView):
     """The personal page's announcement alone, which costs less to refetch than that page."""
 
     def get(self, request: HttpRequest) -> HttpResponse:
-        announcement = self.event.announcements.first()
+        announcement = find_current_announcement(self.event)
         return self.render_page("agenda/_latest_announcement.html", announcement=announcement)
 
 

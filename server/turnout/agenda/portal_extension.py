@@ -1,5 +1,6 @@
 from django.urls import reverse
 
+from turnout.agenda.selectors import find_current_announcement
 from turnout.attendees.models import Attendee
 from turnout.portal.extensions import PortalLink, PortalSection
 
@@ -13,5 +14,5 @@ def get_links(attendee: Attendee) -> list[PortalLink]:
 
 def get_sections(attendee: Attendee) -> list[PortalSection]:
     # It is present without an announcement too, so that the first one appears live.
-    context = {"announcement": attendee.event.announcements.first()}
+    context = {"announcement": find_current_announcement(attendee.event)}
     return [PortalSection("agenda/_announcement_section.html", context, slot="notice")]

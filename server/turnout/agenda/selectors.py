@@ -2,6 +2,7 @@ from typing import NamedTuple, TypeVar
 from uuid import UUID
 
 from django.db.models import Manager, Model
+from django.utils import timezone
 
 from turnout.agenda.models import Announcement, Session, Speaker
 from turnout.core.errors import NotFoundError
@@ -28,6 +29,14 @@ def get_agenda(event: Event) -> Agenda:
 
 def list_sessions(event: Event) -> list[Session]:
     return list(event.sessions.prefetch_related("speakers"))
+
+
+def find_current_announcement(event: Event) -> Announcement | None:
+    """Return the latest announcement, unless it was posted for an event that has closed since."""
+    announcement = event.announcements.first()
+    if announcement and announcement.posted_at < event.ends_at and event.closes_at < timezone.now():
+        return None
+    return announcement
 
 
 def get_agenda_item(items: Manager[ItemT], item_id: UUID) -> ItemT:

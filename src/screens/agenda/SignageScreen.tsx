@@ -1,5 +1,6 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { updateEvent } from '../../api/events';
 import { revokeSignageLink, useSignage } from '../../api/signage';
@@ -16,7 +17,7 @@ import { Screen } from '../../components/Screen';
 import { SkeletonCards } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
-import { colors } from '../../constants/theme';
+import { colors, radii, spacing } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useEvent } from '../../navigation/EventContext';
 import { useIsOnline } from '../../stores/network';
@@ -101,7 +102,7 @@ function DisplayLink({ url }: { url: string }) {
         {t('agenda.signage.linkTitle')}
       </Text>
       <QrCode value={url} label={t('agenda.signage.qrLabel')} size={160} />
-      <Text variant="bodyStrong" align="center" selectable>
+      <Text variant="labelStrong" align="center" selectable style={styles.url}>
         {url}
       </Text>
       <Text variant="detail" color={colors.textSecondary} align="center">
@@ -126,3 +127,7 @@ function DisplayLink({ url }: { url: string }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  url: { padding: spacing.grid, borderRadius: radii.tile, backgroundColor: colors.accentWell },
+});

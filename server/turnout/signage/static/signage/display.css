@@ -59,7 +59,7 @@ h3,
   width: 100%;
   height: 100%;
   padding: 2rem 3rem 2.25rem;
-  background: linear-gradient(rgba(0, 0, 0, 0.42), rgba(0, 0, 0, 0.6));
+  background: linear-gradient(rgba(0, 0, 0, 0.1), rgba(0, 0, 0, 0.5));
 }
 
 .masthead {
@@ -82,7 +82,6 @@ h3,
 .clock {
   flex: none;
   font-size: 3.75rem;
-  font-variant-numeric: tabular-nums;
   font-weight: 700;
   letter-spacing: -0.03em;
   line-height: 1.1;
@@ -114,6 +113,9 @@ h3,
 }
 #next {
   flex: 5;
+}
+#interlude:not([hidden]) + #next {
+  justify-content: center;
 }
 .column {
   display: flex;
@@ -264,13 +266,13 @@ progress::-moz-progress-bar {
 
 .next-list {
   display: grid;
-  flex: 1;
-  grid-template-rows: repeat(4, minmax(0, 1fr));
+  flex: 0 1 calc(var(--row-count) * 8rem);
+  grid-auto-rows: minmax(0, 1fr);
   min-height: 0;
   padding: 0.25rem 1.5rem;
   border: 1px solid rgba(255, 255, 255, 0.16);
   border-radius: 1.5rem;
-  background: rgba(0, 0, 0, 0.34);
+  background: rgba(0, 0, 0, 0.4);
 }
 .next-row {
   --line-count: 2;
@@ -293,7 +295,6 @@ progress::-moz-progress-bar {
 }
 .next-time strong {
   font-size: 1.5rem;
-  font-variant-numeric: tabular-nums;
 }
 .next-time span {
   color: #ffc59c;

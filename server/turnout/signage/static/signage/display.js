@@ -52,8 +52,9 @@ function renderDisplay() {
   const nowList = document.getElementById('now-list');
   nowList.replaceChildren(...current.map(createCurrentCard));
   nowList.dataset.count = current.length;
-  const nextRows = next.map(row => createFromTemplate('next-template', row));
-  document.getElementById('next-list').replaceChildren(...nextRows);
+  const nextList = document.getElementById('next-list');
+  nextList.replaceChildren(...next.map(row => createFromTemplate('next-template', row)));
+  nextList.style.setProperty('--row-count', next.length);
   document.getElementById('now').hidden = current.length === 0;
   document.getElementById('interlude').hidden = current.length > 0;
   document.getElementById('next').hidden = next.length === 0;
@@ -70,16 +71,16 @@ function storeContent(json) {
   renderDisplay();
 }
 
-function showConnectionState() {
-  document.getElementById('connection').hidden = socket.connected;
-}
-
 const { socket, scheduleRefresh } = watchAgenda({
   url: display.dataset.url,
   credentials: { signageToken: display.dataset.signageToken },
   maxDelayMs: MAX_REFRESH_DELAY_MS,
   onUpdate: storeContent,
 });
-['connect', 'connect_error', 'disconnect'].forEach(name => socket.on(name, showConnectionState));
 scheduleRefresh();
-setInterval(() => content && renderDisplay(), RENDER_INTERVAL_MS);
+setInterval(() => {
+  document.getElementById('connection').hidden = socket.connected;
+  if (content) {
+    renderDisplay();
+  }
+}, RENDER_INTERVAL_MS);

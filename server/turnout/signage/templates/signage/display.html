@@ -12,7 +12,7 @@
       <stop offset="1" stop-color="{{ cover.to }}"/>
     </linearGradient>
     <rect width="360" height="200" fill="url(#cover-fill)"/>
-    {% for shape in cover.shapes %}<path d="{{ shape.d }}" fill="{{ cover.ink }}" opacity="{{ shape.opacity }}"/>{% endfor %}
+    <g opacity="0.3">{% for shape in cover.shapes %}<path d="{{ shape.d }}" fill="{{ cover.ink }}" opacity="{{ shape.opacity }}"/>{% endfor %}</g>
   </svg>
 
   <div id="display" class="display" data-url="{% url 'signage-content' signage_token %}" data-signage-token="{{ signage_token }}">
