@@ -7,18 +7,21 @@ import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { SkeletonCards } from '../../components/Skeleton';
+import { Tabs } from '../../components/Tabs';
 import { spacing } from '../../constants/theme';
 import { useEvent } from '../../navigation/EventContext';
 import type { EventScreenProps } from '../../navigation/types';
 import { useIsOnline } from '../../stores/network';
-import { AgendaTabs } from './AgendaTabs';
 import { AnnouncementList } from './AnnouncementList';
 import { AnnouncementSheet } from './AnnouncementSheet';
 import { SessionList } from './SessionList';
 import { SpeakerList } from './SpeakerList';
 
 const SKELETON_HEIGHTS = [96, 120, 96, 120];
+const TABS = ['sessions', 'speakers', 'announcements'] as const;
 const LISTS = { sessions: SessionList, speakers: SpeakerList, announcements: AnnouncementList };
+
+export type AgendaTab = (typeof TABS)[number];
 
 export function AgendaScreen({ navigation, route }: EventScreenProps<'Agenda'>) {
   const { t } = useTranslation();
@@ -60,7 +63,11 @@ export function AgendaScreen({ navigation, route }: EventScreenProps<'Agenda'>) 
         )
       }
     >
-      <AgendaTabs value={tab} onChange={value => navigation.setParams({ tab: value })} />
+      <Tabs
+        options={TABS.map(value => ({ value, label: t(`agenda.tabs.${value}`) }))}
+        value={tab}
+        onChange={value => navigation.setParams({ tab: value })}
+      />
       <QueryView
         query={agendaQuery}
         skeleton={

@@ -1,7 +1,6 @@
 import { ALL_ROLES, OWNER_ROLES } from '../../domain/events';
 import type { EventScreens } from '../../navigation/types';
-import { AgendaScreen } from './AgendaScreen';
-import type { AgendaTab } from './AgendaTabs';
+import { AgendaScreen, type AgendaTab } from './AgendaScreen';
 import { SessionFormScreen } from './SessionFormScreen';
 import { SignageScreen } from './SignageScreen';
 import { SpeakerFormScreen } from './SpeakerFormScreen';
