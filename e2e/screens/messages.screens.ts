@@ -149,6 +149,20 @@ test('emails', async ({ page, organizer }) => {
     await captureEmail(email, /^Your pass/, name);
   }
 
+  const payerEmail = generateEmail();
+  const ticketTypeId = event.ticketTypes[2]?.id;
+  const payer = await organizer.addAttendee(event, { email: payerEmail, ticketTypeId });
+  await organizer.call('post', '/events/{eventId}/attendees/{attendeeId}/payments', {
+    path: { ...path, attendeeId: payer.id },
+    body: { method: 'transfer' },
+  });
+  await captureEmail(payerEmail, /receipt/, 'receipt');
+  await organizer.call('patch', '/events/{eventId}', {
+    path,
+    body: { startsAt: new Date(tomorrow + HOUR_MS).toISOString(), notifyAttendees: true },
+  });
+  await captureEmail(payerEmail, /^New time/, 'schedule-change');
+
   const { templates } = await organizer.call('get', '/events/{eventId}/messaging', { path });
   const email = generateEmail();
   const attendee = await organizer.addAttendee(event, { email, phone: generatePhoneNumber() });

@@ -21,7 +21,7 @@ class Action(NamedTuple):
 
 
 VIEW_PAGE = Action("Open your event page")
-ACCEPT = Action("Accept the invitation", hint="You get your pass as soon as you accept.")
+ACCEPT = Action("Accept the invitation", hint="Your seat is saved once you accept.")
 PAY = Action("Pay for your ticket", "portal-payment", "Your pass works once your payment arrives.")
 JOIN = Action(
     "Open your join page", hint="Press Join there when it’s time. The link is yours alone."

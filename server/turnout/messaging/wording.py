@@ -17,7 +17,7 @@ COMPOSER_WORDING = {
         "You’re invited to {event_name}",
         "Hi {first_name},\n\nWe’d love to have you at {event_name}. "
         "Let us know if you can come, and we’ll save you a seat.\n\n{organizer}",
-        "Hi {first_name}, you're invited to {event_name}, {event_time}. Reply here: {link}",
+        "Hi {first_name}, you're invited to {event_name}, {event_time}. RSVP: {link}",
     ),
     Template.REMINDER: Wording(
         "Reminder: {event_name} is coming up",
