@@ -1,5 +1,5 @@
 import { getPass, HOUR_MS, SEED } from '../support/api';
-import { chooseOption, choosePickerOption, joinOnline, openEventMenu } from '../support/eventSetup';
+import { chooseOption, choosePickerOption, joinOnline, openEventMenu, VIRTUAL_URL } from '../support/eventSetup';
 import { expect, test } from '../support/fixtures';
 import { capture } from '../support/screenshots';
 
@@ -32,7 +32,7 @@ test('setup of a new event', async ({ phone, organizer }) => {
   await phone.getField('Price (GBP)').first().fill('120');
   await choosePickerOption(phone, 'Currency', 'euro', /^EUR/);
   await expect(phone.getText('Christmas Day')).toBeVisible();
-  await capture(page, 'setup-hybrid', { height: 3300 });
+  await capture(page, 'setup-hybrid', { height: 3700 });
   await phone.getField('Virtual link').fill('zoom room 4');
   await phone.getField('Price (EUR)').first().fill('12.345');
   await phone.press('Save draft');
@@ -98,7 +98,7 @@ for (const [name, eventName, tab] of [
 }
 
 test('hub of a live virtual event', async ({ phone, secondPhone, organizer }) => {
-  const event = await organizer.createEvent({ name: 'Pricing Webinar', format: 'virtual' });
+  const event = await organizer.createEvent({ name: 'Pricing Webinar', format: 'virtual', virtualUrl: VIRTUAL_URL });
   await organizer.addAttendee(event);
   const attendee = await organizer.addAttendee(event, { firstName: '美咲', lastName: '佐藤' });
   await phone.openEvent(organizer.email, event.name);

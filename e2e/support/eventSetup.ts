@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
+import { API_URL } from './api';
 import type { Phone } from './Phone';
 
-const STREAM_URL_PATTERN = 'https://stream.example.org/**';
+/** A file of the test server stands in for the organizer's meeting room. */
+export const VIRTUAL_URL = `${API_URL}/static/portal/icon.svg`;
 
 export async function chooseOption(phone: Phone, name: string): Promise<void> {
   await phone.page.getByRole('radio', { name }).filter({ visible: true }).first().click();
@@ -24,8 +26,17 @@ export async function openEventMenu(phone: Phone, action: string): Promise<void>
   await phone.press(action);
 }
 
-/** Presses Join on an attendee's page, and returns the address to which it redirects. */
-export async function joinOnline(page: Page, portalUrl: string): Promise<string> {
+/** Starts on the Event Setup of a new event, and ends on its hub. */
+export async function saveAndPublish(phone: Phone): Promise<void> {
+  await phone.press('Save draft');
+  await phone.press(/^Publish$/);
+  await phone.press('Publish now');
+  await phone.getButton(/^Publish$/).waitFor({ state: 'hidden' });
+}
+
+/** Presses Join on an attendee's page and follows the redirect. */
+export async function joinOnline(page: Page, portalUrl: string): Promise<void> {
   await page.goto(portalUrl);
-  return STREAM_URL_PATTERN;
+  await page.getByRole('button', { name: /^Join/ }).click();
+  await page.waitForURL(url => url.href.startsWith(VIRTUAL_URL));
 }

@@ -8,6 +8,7 @@ import { useEvent } from '../../navigation/EventContext';
 import { useSyncEngine } from '../../sync/SyncEngineContext';
 import { PublishChecklist } from '../eventSetup/PublishChecklist';
 import { FollowUpSteps } from '../followUp/FollowUpSteps';
+import { FlaggedPaymentsBanner } from '../payments/FlaggedPaymentsBanner';
 import { AttendanceCard } from './AttendanceCard';
 import { EventMenu } from './EventMenu';
 import { getHubActions } from './HubActions';
@@ -25,7 +26,7 @@ export function EventHubScreen() {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isOwner = event.role === 'owner';
   const isActive = status === 'published' || status === 'live';
-  const hasEnded = (isActive || status === 'closed') && now >= Date.parse(event.endsAt);
+  const hasEnded = status !== 'draft' && now >= Date.parse(event.endsAt);
   const canScan = isActive && offersMode(event, 'in_person');
   const onlineSection = isActive && <OnlineSection isLive={status === 'live'} />;
 
@@ -52,6 +53,7 @@ export function EventHubScreen() {
         <>
           {status === 'archived' && <ArchiveNotice />}
           {isOwner && <ReviewNotice />}
+          <FlaggedPaymentsBanner />
           {status === 'draft' && isOwner ? (
             <PublishChecklist event={event} />
           ) : (
@@ -59,7 +61,7 @@ export function EventHubScreen() {
           )}
           {hasEnded && isOwner && <FollowUpSteps />}
           {event.format === 'virtual' && onlineSection}
-          <HubTiles />
+          <HubTiles hasEnded={hasEnded} />
           {event.format === 'hybrid' && onlineSection}
         </>
       )}

@@ -7,13 +7,14 @@ import { offersMode } from '../../domain/events';
 import { useEvent } from '../../navigation/EventContext';
 import { useAttendeeSnapshot, useIsListComplete } from '../../sync/hooks';
 import { AgendaTile } from '../agenda/AgendaTile';
+import { FollowUpTile } from '../followUp/FollowUpTile';
 import { MessagesTile } from '../messages/MessagesTile';
 import { ReportsTile } from '../reports/ReportsTile';
 import { SponsorsTile } from '../sponsors/SponsorsTile';
 import { SyncStatusTile } from '../syncStatus/SyncStatusTile';
 import { TeamTile } from '../team/TeamTile';
 
-export function HubTiles() {
+export function HubTiles({ hasEnded }: { hasEnded: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const event = useEvent();
@@ -44,6 +45,7 @@ export function HubTiles() {
       {isOwner && <ReportsTile />}
       {isOwner && <TeamTile />}
       <SyncStatusTile />
+      {isOwner && !hasEnded && <FollowUpTile />}
     </Grid>
   );
 }

@@ -2,10 +2,8 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { updateEvent } from '../../api/events';
-import { Button } from '../../components/Button';
-import { confirmDiscard } from '../../components/form/useDiscardGuard';
+import { FormSheet } from '../../components/form/FormSheet';
 import { useForm } from '../../components/form/useForm';
-import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { colors } from '../../constants/theme';
@@ -26,15 +24,9 @@ export function VirtualLinkSheet({ onClose }: { onClose(): void }) {
     },
   });
   return (
-    <Sheet
-      title={t('eventHub.online.changeLink')}
-      onClose={async () => (!form.dirty || (await confirmDiscard())) && onClose()}
-      footer={
-        <Button label={t('common.save')} isLoading={form.isSubmitting} onPress={form.submitForm} />
-      }
-    >
+    <FormSheet form={form} title={t('eventHub.online.changeLink')} onClose={onClose}>
       <Text color={colors.textSecondary}>{t('eventHub.online.changeLinkMessage')}</Text>
       <VirtualUrlField form={form} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -10,7 +10,7 @@ import { FormTextField } from '../../components/form/TextField';
 import { IconWell } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
-import { colors, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { listModes } from '../../domain/formats';
 import type { SectionProps } from './EventForm';
 import type { TicketTypeValues } from './formValues';
@@ -94,7 +94,7 @@ export function TicketTypeCard({ form, ticketType, index, currency }: TicketType
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: 4, backgroundColor: colors.panel },
+  card: { paddingBottom: 4 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.grid },
   row: { flexDirection: 'row', gap: spacing.grid },
   fill: { flex: 1 },

@@ -2,12 +2,10 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { inviteMember } from '../../api/members';
-import { Button } from '../../components/Button';
+import { FormSheet } from '../../components/form/FormSheet';
 import { buildEmailRule } from '../../components/form/rules';
 import { FormTextField } from '../../components/form/TextField';
-import { confirmDiscard } from '../../components/form/useDiscardGuard';
 import { useForm } from '../../components/form/useForm';
-import { Sheet } from '../../components/Sheet';
 import { showToast } from '../../components/toast';
 import { useEvent } from '../../navigation/EventContext';
 import { buildRoleRules, convertToRoleRequest, RoleFields, type RoleValues } from './RoleFields';
@@ -29,18 +27,7 @@ export function InvitationSheet({ onClose }: { onClose(): void }) {
     },
   });
   return (
-    <Sheet
-      title={t('team.inviteTitle')}
-      onClose={async () => (!form.values.email || (await confirmDiscard())) && onClose()}
-      footer={
-        <Button
-          label={t('team.sendInvitation')}
-          icon="send"
-          isLoading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      }
-    >
+    <FormSheet form={form} title={t('team.inviteTitle')} submitLabel={t('team.sendInvitation')} onClose={onClose}>
       <FormTextField
         form={form}
         name="email"
@@ -52,6 +39,6 @@ export function InvitationSheet({ onClose }: { onClose(): void }) {
         maxLength={254}
       />
       <RoleFields form={form} />
-    </Sheet>
+    </FormSheet>
   );
 }
