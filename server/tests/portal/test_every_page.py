@@ -8,6 +8,7 @@ from django.db import connection
 from django.test.utils import CaptureQueriesContext
 from django.urls import URLResolver, get_resolver
 
+from tests.agenda.factories import create_session, create_speaker, post_announcement
 from tests.factories import (
     build_check_in_operation,
     create_attendee,
@@ -47,9 +48,11 @@ def build_path(route, attendee, **overrides):
         "event_id": attendee.event_id,
         "item_id": CONTENT_ITEM_ID,
         "sponsor_id": SPONSOR_ID,
+        "wallet_name": "apple",
+        "paper": "a4",
         **overrides,
     }
-    return "/" + re.sub(r"<\w+:(\w+)>", lambda match: str(values[match[1]]), route)
+    return "/" + re.sub(r"<(?:\w+:)?(\w+)>", lambda match: str(values[match[1]]), route)
 
 
 def create_event_at(days):
@@ -67,6 +70,8 @@ def create_event_at(days):
         id=CONTENT_ITEM_ID, kind="link", title=MARKUP, url="https://example.org/slides"
     )
     event.sponsors.create(id=SPONSOR_ID, name=MARKUP, contact_email="sales@example.org")
+    create_session(event, title=MARKUP, room=MARKUP).speakers.add(create_speaker(event, name=MARKUP))
+    post_announcement(event, MARKUP)
     general, livestream, dinner = event.ticket_types.all()
     names = {"first_name": MARKUP, "last_name": MARKUP, "company": MARKUP}
     attendees = [
@@ -150,6 +155,8 @@ def test_query_counts_do_not_grow_with_the_event(client):
             name=f"Extra {index}", attendance_mode="in_person", position=9, quota=5
         )
         create_attendee(event, ticket_type=ticket_type)
+        create_session(event).speakers.add(create_speaker(event))
+        event.sponsors.create(name=f"Sponsor {index}", contact_email="sales@example.org")
 
     assert count_queries() == initial_counts
 

@@ -37,7 +37,7 @@
 .ticket-stub {
   border-top: 2px dashed var(--border);
 }
-.amount {
+.amount-due {
   margin: 6px 0;
   font-size: 2.25rem;
   font-weight: 700;

@@ -1,7 +1,7 @@
 {% load lucide portal %}
 <div class="ticket-body spacious">
   <p class="chip warning">{% lucide "credit-card" aria_hidden="true" %}Payment due</p>
-  <p class="amount">{{ attendance.balance_cents|format_money:attendee.ticket_type.currency }}</p>
+  <p class="amount-due">{{ attendance.balance_cents|format_money:attendee.ticket_type.currency }}</p>
   {% include "portal/tickets/_holder.html" %}
   <div class="ticket-action">
     <p class="secondary">
