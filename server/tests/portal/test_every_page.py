@@ -64,13 +64,16 @@ def create_event_at(days):
         venue_name=MARKUP,
         venue_address=MARKUP,
         registration_enabled=True,
+        capacity=100,
         ticket_types=TICKET_TYPES,
     )
     event.content_items.create(
         id=CONTENT_ITEM_ID, kind="link", title=MARKUP, url="https://example.org/slides"
     )
     event.sponsors.create(id=SPONSOR_ID, name=MARKUP, contact_email="sales@example.org")
-    create_session(event, title=MARKUP, room=MARKUP).speakers.add(create_speaker(event, name=MARKUP))
+    create_session(event, title=MARKUP, room=MARKUP).speakers.add(
+        create_speaker(event, name=MARKUP)
+    )
     post_announcement(event, MARKUP)
     general, livestream, dinner = event.ticket_types.all()
     names = {"first_name": MARKUP, "last_name": MARKUP, "company": MARKUP}
