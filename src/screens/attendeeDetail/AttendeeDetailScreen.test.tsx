@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildCheckIn, getIsoTime, HOUR_MS } from '../../../test/factories';
 import { pressButton, renderEvent, setOnline } from '../../../test/renderApp';
 import { InMemoryServer } from '../../../test/server/InMemoryServer';
@@ -45,7 +45,7 @@ test('undoing the duplicate scan keeps the first admission', async () => {
   const duplicate = buildCheckIn({ result: 'duplicate', scannedByName: 'Leo' });
   const { server, attendee } = await openAttendee({ checkIns: [first, duplicate] });
 
-  await pressButton(/^Undo the check-in at .* by Leo/);
+  fireEvent.press(screen.getByLabelText(/^Undo the check-in at .* by Leo/));
   await pressButton('Undo check-in');
 
   await waitFor(() => expect(listAdmissions(server.attendees.get(attendee.id)!)).toEqual([first]));
@@ -57,7 +57,7 @@ test('the owner cancels a registration after confirming, and can then restore it
     server.saveAttendee({ ...attendee, status: 'cancelled' }),
   );
 
-  await pressButton(/Cancel registration/);
+  fireEvent.press(screen.getByText('Cancel registration'));
   expect(server.attendees.get(attendee.id)?.status).toBe('registered');
   await pressButton('Cancel registration');
 

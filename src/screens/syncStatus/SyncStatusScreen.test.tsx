@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildCheckIn, getIsoTime, HOUR_MS } from '../../../test/factories';
 import { pressButton, renderEvent, setOnline } from '../../../test/renderApp';
 import { InMemoryServer } from '../../../test/server/InMemoryServer';
@@ -63,10 +63,10 @@ test('Retry sends a failed check-in again', async () => {
 test('Discard removes a failed check-in only after a confirmation', async () => {
   await openWithFailedCheckIn();
 
-  await pressButton('Discard');
+  fireEvent.press(screen.getByText('Discard'));
   await pressButton('Keep it');
   expect(screen.getByText('1 not sent')).toBeTruthy();
-  await pressButton('Discard');
+  fireEvent.press(screen.getByText('Discard'));
   await pressButton('Discard');
 
   expect(await screen.findByText('Up to date')).toBeTruthy();
