@@ -18,7 +18,7 @@ export const crm = {
   },
   lastDelivery: 'Last delivery: {{time}}',
   noDelivery: 'Nothing delivered yet',
-  deliveredCount: 'Delivered',
+  deliveredCount: 'Deliveries',
   pendingCount: 'Waiting',
   failedCount: 'Failed',
   retry: 'Retry now',
@@ -31,7 +31,7 @@ export const crm = {
   failure: {
     unreachable: 'Couldn’t reach the CRM',
     timeout: 'The CRM didn’t answer in time',
-    refused: 'The CRM didn’t accept it',
+    refused: 'The CRM refused it',
   },
 } as const;
 

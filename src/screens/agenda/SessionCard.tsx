@@ -14,6 +14,8 @@ import { useEvent } from '../../navigation/EventContext';
 import { SpeakerAvatar } from './SpeakerAvatar';
 
 const MAX_AVATAR_COUNT = 3;
+/** Fits the longest time of the phone's locale, "22:00" or "10:00 PM", so that the cards align. */
+const TIME_COLUMN_WIDTH = formatTime('2000-01-01T22:00:00Z', 'UTC').length * 9;
 
 interface SessionCardProps {
   session: Session;
@@ -83,13 +85,13 @@ export function SessionCard({ session, agenda, phase, onPress }: SessionCardProp
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },
-  times: { minWidth: 46, paddingTop: 14 },
+  times: { minWidth: TIME_COLUMN_WIDTH, paddingTop: 14 },
   card: { flex: 1, gap: 6, paddingHorizontal: 14, paddingVertical: spacing.grid },
   running: { borderColor: colors.accent },
   ended: { backgroundColor: colors.panel },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   detail: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  detailText: { flex: 1 },
+  detailText: { flex: 1, minWidth: 0 },
   avatars: { flexDirection: 'row', paddingLeft: 6 },
   avatar: { marginLeft: -8, borderWidth: 2, borderColor: colors.surface, borderRadius: radii.pill },
 });
