@@ -24,7 +24,9 @@ class Upload:
     default_ticket_type: TicketType
 
     def get_ticket_type(self, row: ImportRow) -> TicketType:
-        return self.ticket_types_by_name.get(get_ticket_key(row.ticket_name), self.default_ticket_type)
+        return self.ticket_types_by_name.get(
+            get_ticket_key(row.ticket_name), self.default_ticket_type
+        )
 
 
 def parse_upload(

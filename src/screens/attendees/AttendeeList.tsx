@@ -59,7 +59,12 @@ export function AttendeeList({ initialFilter }: { initialFilter: AttendeeFilter 
     <>
       <View style={styles.searchRow}>
         <View style={styles.fill}>
-          <SearchField value={query} aria-label={t('attendees.search')} placeholder={t('attendees.searchPlaceholder')} onChangeText={setQuery} />
+          <SearchField
+            value={query}
+            aria-label={t('attendees.search')}
+            placeholder={t('attendees.searchPlaceholder')}
+            onChangeText={setQuery}
+          />
         </View>
         <IconButton icon="sliders-horizontal" label={t('attendees.filters')} onPress={openSheet} />
       </View>

@@ -50,11 +50,7 @@ export const FilterChips = memo(({ filter, onChange, onOpenSheet }: FilterChipsP
       contentContainerStyle={styles.chips}
     >
       {!selectedChip && (
-        <ChoiceChip
-          label={describeFilter(event, filter)}
-          isSelected
-          onPress={onOpenSheet}
-        />
+        <ChoiceChip label={describeFilter(event, filter)} isSelected onPress={onOpenSheet} />
       )}
       {chips.map(({ preset, count }) => (
         <ChoiceChip

@@ -108,7 +108,7 @@ describe('adding', () => {
     await fillField('First name', 'Ada');
     await pressButton('Add attendee');
 
-    expect(await screen.findByRole('button', { name: /Ada.*Registered/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Ada' })).toHaveTextContent(/Registered/);
     expect(server.listAttendees(event.id)).toEqual([]);
   });
 
