@@ -1,22 +1,37 @@
-import React from 'react';
+import React, { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
 import { colors, radii, shadows, spacing } from '../constants/theme';
 import { describeError } from '../i18n/describeError';
 import { Text } from './Text';
 
 const ERROR_DURATION_MS = 6_000;
+/** A toast that is younger than this when its sheet closes is shown again in the host below. */
+const HANDOVER_WINDOW_MS = 1_000;
+
+let lastToast: { params: ToastShowParams; shownAt: number } | null = null;
+
+function presentToast(params: ToastShowParams): void {
+  lastToast = { params, shownAt: Date.now() };
+  Toast.show(params);
+}
+
+function handOverToast(): void {
+  if (lastToast && Date.now() - lastToast.shownAt < HANDOVER_WINDOW_MS) {
+    Toast.show(lastToast.params);
+  }
+}
 
 export function showToast(message: string): void {
-  Toast.show({ type: 'success', text1: message });
+  presentToast({ type: 'success', text1: message });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 /** Takes an error, or a message in the user's words. */
 export function showErrorToast(error: unknown): void {
   const message = typeof error === 'string' ? error : describeError(error);
-  Toast.show({ type: 'error', text1: message, visibilityTime: ERROR_DURATION_MS });
+  presentToast({ type: 'error', text1: message, visibilityTime: ERROR_DURATION_MS });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -37,6 +52,7 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost() {
+  useEffect(() => handOverToast, []);
   // Below the header, so that a toast never covers the back button.
   return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 58} />;
 }
