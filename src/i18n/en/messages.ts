@@ -11,7 +11,7 @@ export const messages = {
   offline: 'You’re offline. Sending needs a connection.',
   draftEvent: 'This event is a draft. Messages wait here and go out when you publish it.',
   archivedEvent: 'This event is archived, so no more messages go out.',
-  tabs: { label: 'View', log: 'Send log', automations: 'Automatic' },
+  tabs: { log: 'Send log', automations: 'Automatic' },
   channel: { email: 'Email', sms: 'SMS', push: 'Push' },
   template: {
     invitation: 'Invitation',

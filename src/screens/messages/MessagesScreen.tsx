@@ -2,8 +2,8 @@ import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { ChoiceChips } from '../../components/ChoiceChips';
 import { Screen } from '../../components/Screen';
+import { Tabs } from '../../components/Tabs';
 import { spacing } from '../../constants/theme';
 import { useEvent } from '../../navigation/EventContext';
 import type { EventScreenProps } from '../../navigation/types';
@@ -13,12 +13,13 @@ import { EventStateBanner } from './EventStateBanner';
 import { SendLog } from './SendLog';
 
 const TABS = ['log', 'automations'] as const;
+type Tab = (typeof TABS)[number];
 
 export function MessagesScreen({ navigation }: EventScreenProps<'Messages'>) {
   const { t } = useTranslation();
   const event = useEvent();
   const isOnline = useIsOnline();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('log');
+  const [tab, setTab] = useState<Tab>('log');
   return (
     <Screen
       title={t('messages.title')}
@@ -34,13 +35,14 @@ export function MessagesScreen({ navigation }: EventScreenProps<'Messages'>) {
       }
     >
       <View style={styles.header}>
-        <EventStateBanner />
-        <ChoiceChips
-          label={t('messages.tabs.label')}
+        <Tabs<Tab>
           options={TABS.map(value => ({ value, label: t(`messages.tabs.${value}`) }))}
           value={tab}
           onChange={setTab}
         />
+        <View style={styles.banner}>
+          <EventStateBanner />
+        </View>
       </View>
       {tab === 'log' ? (
         <SendLog onShowAutomations={() => setTab('automations')} />
@@ -52,5 +54,6 @@ export function MessagesScreen({ navigation }: EventScreenProps<'Messages'>) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 4, paddingHorizontal: spacing.gutter, paddingBottom: 4 },
+  header: { gap: 8 },
+  banner: { paddingHorizontal: spacing.gutter },
 });

@@ -77,9 +77,12 @@ async function openComposer(options?: Parameters<typeof openMessages>[0]) {
   return server;
 }
 
-async function pressControl(role: 'radio' | 'switch', name: string) {
+/** Does not await the press handler, which may be waiting for a dialog. */
+async function pressControl(role: 'button' | 'radio' | 'switch' | 'tab', name: string) {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await act(async () => {
+    fireEvent.press(control);
+  });
 }
 
 test('shows who gets the message and who is skipped', async () => {
@@ -127,7 +130,7 @@ test('repeats the message id when sending is retried', async () => {
   });
 
   for (let attempt = 0; attempt < 2; attempt++) {
-    await pressButton('Send now');
+    await pressControl('button', 'Send now');
     await pressButton('Send');
   }
 
@@ -190,7 +193,7 @@ test('switches an automation off', async () => {
     ...SETTINGS,
     automations: [{ ...body, dueAt: null }],
   }));
-  await pressControl('radio', 'Automatic');
+  await pressControl('tab', 'Automatic');
 
   await pressControl('switch', 'Invite imported attendees');
 
