@@ -105,7 +105,8 @@ test('a refund warns that it cancels the pass', async () => {
   server.addRoute('get', STATEMENT_PATH, () => buildStatement({ payments: [buildPayment({})] }));
   await pressButton('Record a payment');
 
-  await pressButton('Refund');
+  // pressButton would wait for the handler, which waits for the dialog's answer.
+  fireEvent.press(await screen.findByRole('button', { name: 'Refund' }));
 
   expect(await screen.findByText(/The pass of Amara Okafor will be cancelled/)).toBeOnTheScreen();
 });
