@@ -24,7 +24,7 @@ export type EventScreenProps<Name extends keyof EventStackParams> = NativeStackS
 
 /** The screens of one area of the event stack, each with the roles that may open it. */
 export type EventScreens<Params> = {
-  [Name in keyof Params & keyof EventStackParams]?: {
+  [Name in keyof Params & keyof EventStackParams]: {
     component: ComponentType<EventScreenProps<Name>>;
     roles: readonly Role[];
   };

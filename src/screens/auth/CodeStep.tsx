@@ -20,10 +20,9 @@ const CODE_LENGTH = 6;
 interface CodeStepProps {
   email: string;
   onChangeEmail(): void;
-  onSignedIn?(): void;
 }
 
-export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
+export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
   const { t } = useTranslation();
   const { keychain } = useAdapters();
   const input = useRef<OtpInputRef>(null);
@@ -36,7 +35,6 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
     try {
       const { deviceId } = useSessionStore.getState();
       await startSession(keychain, await verifySignInCode({ email, code: enteredCode, deviceId }));
-      onSignedIn?.();
     } catch (failure) {
       setError(describeError(failure));
       if (!isTransientError(failure)) {

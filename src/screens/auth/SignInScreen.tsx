@@ -1,4 +1,4 @@
-import React, { useState } from 'react';
+import React, { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { requestSignInCode } from '../../api/auth';
@@ -14,6 +14,14 @@ import { AuthCard } from './AuthCard';
 import { CodeStep } from './CodeStep';
 
 export function SessionRenewalScreen({ navigation }: RootScreenProps<'SignIn'>) {
+  const isExpired = useSessionStore(state => state.isExpired);
+
+  useEffect(() => {
+    if (!isExpired) {
+      navigation.goBack();
+    }
+  }, [isExpired, navigation]);
+
   return <SignInScreen onClose={navigation.goBack} />;
 }
 
@@ -32,13 +40,7 @@ export function SignInScreen({ onClose }: { onClose?(): void }) {
   });
 
   if (codeRecipient) {
-    return (
-      <CodeStep
-        email={codeRecipient}
-        onChangeEmail={() => setCodeRecipient(null)}
-        onSignedIn={onClose}
-      />
-    );
+    return <CodeStep email={codeRecipient} onChangeEmail={() => setCodeRecipient(null)} />;
   }
   return (
     <AuthCard
