@@ -297,6 +297,9 @@ hr {
   grid-template-columns: repeat(auto-fit, minmax(9.5rem, 1fr));
   gap: 12px;
 }
+.button-row .button {
+  padding-inline: 6px;
+}
 .round-button {
   display: grid;
   flex: none;
