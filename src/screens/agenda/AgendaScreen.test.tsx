@@ -79,7 +79,9 @@ test('a session is deleted after a confirmation', async () => {
   await openAgenda();
   await pressButton(/Opening keynote/);
 
-  await pressButton('Delete');
+  // `pressButton` awaits the handler, which here settles only after the confirmation.
+  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  await screen.findByText('Delete this session?');
   await pressButton('Delete');
 
   expect(await screen.findByText('No sessions yet')).toBeOnTheScreen();
