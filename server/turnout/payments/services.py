@@ -11,6 +11,7 @@ from turnout.accounts.models import User
 from turnout.attendees.models import Attendee
 from turnout.attendees.seats import SeatLedger
 from turnout.attendees.selectors import get_attendee
+from turnout.core.bulk import copy_instances
 from turnout.core.errors import ConflictError, NotFoundError
 from turnout.events.locking import lock_event
 from turnout.events.models import Event
@@ -55,7 +56,8 @@ def record_payment(
 def record_import_payments(*, attendees: Iterable[Attendee]) -> None:
     """Record the `amount_paid_cents` that an import set, in the current transaction."""
     now = timezone.now()
-    Payment.objects.bulk_create(
+    copy_instances(
+        Payment,
         (
             Payment(
                 event_id=attendee.event_id,
@@ -70,7 +72,6 @@ def record_import_payments(*, attendees: Iterable[Attendee]) -> None:
             for attendee in attendees
             if attendee.amount_paid_cents
         ),
-        batch_size=2000,
     )
 
 
