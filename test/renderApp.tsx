@@ -52,7 +52,10 @@ export async function renderEvent(
 /** Presses the last matching button, which is the topmost one when a sheet or dialog is open. */
 export async function pressButton(name: string | RegExp): Promise<void> {
   const buttons = await screen.findAllByRole('button', { name });
-  await act(async () => fireEvent.press(buttons.at(-1)!));
+  // A handler may wait for a dialog's answer, so its promise is not awaited.
+  await act(async () => {
+    fireEvent.press(buttons.at(-1)!);
+  });
 }
 
 export async function fillField(label: string, text: string): Promise<void> {

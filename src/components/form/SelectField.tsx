@@ -1,10 +1,6 @@
 import React, { useState } from 'react';
-import { View } from 'react-native';
-import { colors } from '../../constants/theme';
 import type { Option } from '../ChoiceChips';
-import { Icon } from '../Icon';
-import { ListRow } from '../ListRow';
-import { Sheet } from '../Sheet';
+import { OptionSheet } from '../OptionSheet';
 import { PickerField, type PickerFieldProps } from './PickerField';
 
 interface SelectFieldProps<Value> extends Omit<PickerFieldProps, 'valueText' | 'onPress'> {
@@ -26,23 +22,13 @@ export function SelectField<Value>({
     <>
       <PickerField {...props} valueText={valueText} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <Sheet title={props.label} onClose={() => setIsOpen(false)}>
-          <View>
-            {options.map((option, index) => (
-              <ListRow
-                key={String(option.value)}
-                title={option.label}
-                subtitle={option.description}
-                trailing={option.value === value && <Icon name="check" color={colors.accentText} />}
-                isLast={index === options.length - 1}
-                onPress={() => {
-                  setIsOpen(false);
-                  onChange(option.value);
-                }}
-              />
-            ))}
-          </View>
-        </Sheet>
+        <OptionSheet
+          title={props.label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

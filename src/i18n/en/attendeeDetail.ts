@@ -78,5 +78,3 @@ export const attendeeDetail = {
     done: '{{name}} was deleted.',
   },
 } as const;
-
-export const attendeeDetailErrors = {} as const;

@@ -63,5 +63,3 @@ export const attendees = {
   saved: 'Changes saved',
   queued: 'Saved on this phone. It will sync when you’re back online.',
 } as const;
-
-export const attendeesErrors = {} as const;

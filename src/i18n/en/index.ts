@@ -1,8 +1,8 @@
 import { account, accountErrors } from './account';
 import { agenda, agendaErrors } from './agenda';
-import { attendeeDetail, attendeeDetailErrors } from './attendeeDetail';
+import { attendeeDetail } from './attendeeDetail';
 import { attendeeImport, attendeeImportErrors } from './attendeeImport';
-import { attendees, attendeesErrors } from './attendees';
+import { attendees } from './attendees';
 import { auth, authErrors } from './auth';
 import { badges, badgesErrors } from './badges';
 import { common, commonErrors } from './common';
@@ -14,11 +14,11 @@ import { followUp, followUpErrors } from './followUp';
 import { messages, messagesErrors } from './messages';
 import { payments, paymentsErrors } from './payments';
 import { reports, reportsErrors } from './reports';
-import { scanner, scannerErrors } from './scanner';
+import { scanner } from './scanner';
 import { sponsors, sponsorsErrors } from './sponsors';
 import { syncStatus, syncStatusErrors } from './syncStatus';
 import { team, teamErrors } from './team';
-import { walkIn, walkInErrors } from './walkIn';
+import { walkIn } from './walkIn';
 
 export const en = {
   account,
@@ -46,9 +46,7 @@ export const en = {
   errors: {
     ...accountErrors,
     ...agendaErrors,
-    ...attendeeDetailErrors,
     ...attendeeImportErrors,
-    ...attendeesErrors,
     ...authErrors,
     ...badgesErrors,
     ...commonErrors,
@@ -60,10 +58,8 @@ export const en = {
     ...messagesErrors,
     ...paymentsErrors,
     ...reportsErrors,
-    ...scannerErrors,
     ...sponsorsErrors,
     ...syncStatusErrors,
     ...teamErrors,
-    ...walkInErrors,
   },
 } as const;

@@ -87,5 +87,3 @@ export const scanner = {
   noScansTitle: 'No scans yet',
   noScansMessage: 'Each scan shows here, newest first.',
 } as const;
-
-export const scannerErrors = {} as const;

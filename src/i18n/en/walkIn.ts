@@ -15,5 +15,3 @@ export const walkIn = {
   payLater: 'Their seat is saved. The pay link needs a connection.',
   paymentReceived: 'Payment received',
 } as const;
-
-export const walkInErrors = {} as const;

@@ -5,7 +5,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors, radii, spacing, tones } from '../../constants/theme';
-import { OptionSheet } from './OptionSheet';
+import { OptionSheet } from '../../components/OptionSheet';
 
 interface MappingRowProps<Value> {
   /** A column header or a ticket name from the file. */

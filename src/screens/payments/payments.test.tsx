@@ -105,8 +105,7 @@ test('a refund warns that it cancels the pass', async () => {
   server.addRoute('get', STATEMENT_PATH, () => buildStatement({ payments: [buildPayment({})] }));
   await pressButton('Record a payment');
 
-  // pressButton would wait for the handler, which waits for the dialog's answer.
-  fireEvent.press(await screen.findByRole('button', { name: 'Refund' }));
+  await pressButton('Refund');
 
   expect(await screen.findByText(/The pass of Amara Okafor will be cancelled/)).toBeOnTheScreen();
 });

@@ -1,10 +1,10 @@
 import React from 'react';
 import { View } from 'react-native';
-import type { Option } from '../../components/ChoiceChips';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { Sheet } from '../../components/Sheet';
-import { colors } from '../../constants/theme';
+import type { Option } from './ChoiceChips';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
+import { colors } from '../constants/theme';
 
 interface OptionSheetProps<Value> {
   title: string;
