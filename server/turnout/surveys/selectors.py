@@ -17,7 +17,9 @@ COUNT_ANSWERS_SQL = """
 
 def filter_responses(event: Event) -> QuerySet[SurveyResponse]:
     """Return the responses that count: those of every attendee who is not deleted."""
-    return event.survey_responses.filter(attendee__event=event, attendee__deleted_at=None)
+    # Excluding the few deleted attendees costs less than joining all the others.
+    deleted_attendees = event.attendees.filter(deleted_at__isnull=False)
+    return event.survey_responses.exclude(attendee__in=deleted_attendees)
 
 
 def find_response(attendee: Attendee) -> SurveyResponse | None:

@@ -110,5 +110,7 @@ test('offline, exports are disabled and say why', async () => {
 
   await pressButton('Export as CSV');
 
-  expect(screen.getByRole('button', { name: /Summary.*Needs a connection/ })).toBeDisabled();
+  const action = screen.getByRole('button', { name: 'Summary' });
+  expect(action).toBeDisabled();
+  expect(action).toHaveTextContent(/Needs a connection/);
 });
