@@ -75,7 +75,10 @@ test('erasure takes the guests off the owner’s and the staff’s phones', asyn
   await expect.poll(() => readStorage(secondPhone)).not.toContain(GUEST.firstName);
 });
 
-test('a deleted account leaves nothing on the phone or the server', async ({ phone, organizer }) => {
+test('a deleted account leaves nothing on the phone or the server', async ({
+  phone,
+  organizer,
+}) => {
   const event = await organizer.createDraft();
   await organizer.addAttendee(event, GUEST);
   await openHub(phone, organizer, event);

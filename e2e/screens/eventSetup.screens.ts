@@ -1,5 +1,11 @@
 import { getPass, HOUR_MS, SEED } from '../support/api';
-import { chooseOption, choosePickerOption, joinOnline, openEventMenu, VIRTUAL_URL } from '../support/eventSetup';
+import {
+  chooseOption,
+  choosePickerOption,
+  joinOnline,
+  openEventMenu,
+  VIRTUAL_URL,
+} from '../support/eventSetup';
 import { expect, test } from '../support/fixtures';
 import { capture } from '../support/screenshots';
 
@@ -98,7 +104,11 @@ for (const [name, eventName, tab] of [
 }
 
 test('hub of a live virtual event', async ({ phone, secondPhone, organizer }) => {
-  const event = await organizer.createEvent({ name: 'Pricing Webinar', format: 'virtual', virtualUrl: VIRTUAL_URL });
+  const event = await organizer.createEvent({
+    name: 'Pricing Webinar',
+    format: 'virtual',
+    virtualUrl: VIRTUAL_URL,
+  });
   await organizer.addAttendee(event);
   const attendee = await organizer.addAttendee(event, { firstName: '美咲', lastName: '佐藤' });
   await phone.openEvent(organizer.email, event.name);

@@ -46,7 +46,11 @@ def test_no_table_keeps_a_trace_of_an_attendee(event, owner_client):
     create_payment(attendee)
     sponsor = Sponsor.objects.create(event=event, name="Orbit", contact_email="a@example.org")
     Lead.objects.create(
-        event=event, sponsor=sponsor, attendee=attendee, note="Call Zebedee", captured_at=timezone.now()
+        event=event,
+        sponsor=sponsor,
+        attendee=attendee,
+        note="Call Zebedee",
+        captured_at=timezone.now(),
     )
     post_message(owner_client, event)
     run_worker()

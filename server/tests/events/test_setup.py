@@ -95,7 +95,9 @@ def test_staff_receive_no_price_and_no_virtual_url():
     assert "priceCents" not in body["ticketTypes"][0]
 
 
-def test_event_list_takes_a_constant_number_of_queries(event, owner_client, django_assert_num_queries):
+def test_event_list_takes_a_constant_number_of_queries(
+    event, owner_client, django_assert_num_queries
+):
     for _ in range(3):
         create_event(owner=event.owner)
 

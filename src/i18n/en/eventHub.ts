@@ -25,7 +25,7 @@ export const eventHub = {
   people_other: '{{count, number}} people',
   scanner: 'Scanner',
   readyOffline: 'Ready offline',
-  notDownloaded: 'Getting the list',
+  notDownloaded: 'No list here yet',
   review_one: '1 thing needs your review',
   review_other: '{{count, number}} things need your review',
 
@@ -44,6 +44,7 @@ export const eventHub = {
 
   archivedNotice: 'This event is archived. Check-in and registration are closed.',
   archivedInstead: 'This event has records to keep, so it was archived instead.',
+  erasing: 'Erasing… This can take a moment.',
   erasedTitle: 'Personal data erased',
   erasedMessage: 'The guest list and everything tied to it is gone ({{time}}). The setup remains.',
 

@@ -168,7 +168,7 @@ const styles = StyleSheet.create({
   progress: { flexDirection: 'row', alignItems: 'center', gap: 18 },
   ringText: { alignItems: 'center' },
   bars: { flex: 1, gap: 2 },
-  bar: { justifyContent: 'center', gap: 6, minHeight: sizes.touchTarget },
+  bar: { justifyContent: 'center', gap: 6, minHeight: sizes.touchTarget, paddingVertical: 4 },
   barText: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   barName: { flexGrow: 1 },
   totals: {

@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { getEventStatus, offersMode } from '../../domain/events';
 import { useNow } from '../../hooks/useNow';
 import { useEvent } from '../../navigation/EventContext';
+import { useIsListComplete } from '../../sync/hooks';
 import { useSyncEngine } from '../../sync/SyncEngineContext';
 import { PublishChecklist } from '../eventSetup/PublishChecklist';
 import { FollowUpSteps } from '../followUp/FollowUpSteps';
@@ -27,7 +28,7 @@ export function EventHubScreen() {
   const isOwner = event.role === 'owner';
   const isActive = status === 'published' || status === 'live';
   const hasEnded = status !== 'draft' && now >= Date.parse(event.endsAt);
-  const canScan = isActive && offersMode(event, 'in_person');
+  const canScanOffline = useIsListComplete() && isActive && offersMode(event, 'in_person');
   const onlineSection = isActive && <OnlineSection isLive={status === 'live'} />;
 
   return (
@@ -42,7 +43,7 @@ export function EventHubScreen() {
           />
         )
       }
-      offlineMessage={canScan ? t('eventHub.offlineAtDoor') : t('eventHub.offline')}
+      offlineMessage={canScanOffline ? t('eventHub.offlineAtDoor') : t('eventHub.offline')}
       onRefresh={() => engine.syncNow()}
       footer={getHubActions(event, status)}
     >

@@ -75,6 +75,10 @@ async function runCommand(name: CommandName, event: Event, onDeleted: () => void
   if (!isConfirmed) {
     return;
   }
+  if (name === 'erase') {
+    // Erasing thousands of attendees takes several seconds.
+    showToast(t('eventHub.erasing'));
+  }
   const remainingEvent = await send(event.id);
   if (remainingEvent === null) {
     onDeleted();

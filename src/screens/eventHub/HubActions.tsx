@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import React, { type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { publishEvent } from '../../api/events';
 import type { Event, EventStatus } from '../../api/types';
-import { Button } from '../../components/Button';
+import { Button, type ButtonProps } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { confirmAction } from '../../components/confirmation';
 import { showToast } from '../../components/toast';
@@ -13,6 +14,9 @@ import { useAction } from '../../hooks/useAction';
 import { useEvent } from '../../navigation/EventContext';
 import { useIsOnline } from '../../stores/network';
 import { useAttendeeSnapshot } from '../../sync/hooks';
+
+/** Below this window width, two buttons fit on one line only if the second has no icon. */
+const MIN_TWO_ICON_WIDTH = 360;
 
 /** Returns the buttons that are pinned below the hub, or null when the role has none. */
 export function getHubActions(event: Event, status: EventStatus): ReactNode {
@@ -35,10 +39,9 @@ function DoorActions() {
         icon="scan-line"
         onPress={() => navigation.navigate('Scanner')}
       />
-      <Button
+      <SecondaryButton
         label={t('common.walkIn')}
         icon="user-plus"
-        variant="outlined"
         onPress={() => navigation.navigate('WalkIn')}
       />
     </ButtonRow>
@@ -58,10 +61,9 @@ function OnlineActions({ status }: { status: EventStatus }) {
         }
       />
       {useEvent().role === 'owner' && (
-        <Button
+        <SecondaryButton
           label={t('common.share')}
           icon="share-2"
-          variant="outlined"
           onPress={() => navigation.navigate('Registration')}
         />
       )}
@@ -100,7 +102,7 @@ function DraftActions() {
         isDisabled={!isOnline}
         onPress={publish.run}
       />
-      <Button label={t('common.edit')} icon="pencil" variant="outlined" onPress={openSetup} />
+      <SecondaryButton label={t('common.edit')} icon="pencil" onPress={openSetup} />
     </ButtonRow>
   );
 }
@@ -116,12 +118,16 @@ function EndedActions() {
           onPress={() => navigation.navigate('Reports')}
         />
       )}
-      <Button
+      <SecondaryButton
         label={t('eventHub.runAgain')}
         icon="copy"
-        variant="outlined"
         onPress={() => navigation.navigate('DuplicateEvent')}
       />
     </ButtonRow>
   );
+}
+
+function SecondaryButton({ icon, ...props }: ButtonProps) {
+  const hasIcon = useWindowDimensions().width >= MIN_TWO_ICON_WIDTH;
+  return <Button {...props} variant="outlined" icon={hasIcon ? icon : undefined} />;
 }

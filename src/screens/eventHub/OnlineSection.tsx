@@ -25,10 +25,11 @@ const MAX_RECENT_JOIN_COUNT = 3;
 export function OnlineSection({ isLive }: { isLive: boolean }) {
   const { t } = useTranslation();
   const isOwner = useEvent().role === 'owner';
+  const showsJoins = useIsListComplete() && isLive;
   return (
-    (isLive || isOwner) && (
-      <Section title={isLive ? t('eventHub.online.liveTitle') : t('eventHub.online.title')}>
-        {isLive && <RecentJoins />}
+    (showsJoins || isOwner) && (
+      <Section title={showsJoins ? t('eventHub.online.liveTitle') : t('eventHub.online.title')}>
+        {showsJoins && <RecentJoins />}
         {isOwner && <LinkActions />}
       </Section>
     )
@@ -41,9 +42,6 @@ function RecentJoins() {
   const event = useEvent();
   const { attendees } = useAttendeeSnapshot();
   const recentJoins = useMemo(() => listRecentJoins(attendees), [attendees]);
-  if (!useIsListComplete()) {
-    return null;
-  }
   return (
     <Card isList>
       {recentJoins.map(({ attendee, joinedAt }) => (

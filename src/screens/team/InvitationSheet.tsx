@@ -27,7 +27,12 @@ export function InvitationSheet({ onClose }: { onClose(): void }) {
     },
   });
   return (
-    <FormSheet form={form} title={t('team.inviteTitle')} submitLabel={t('team.sendInvitation')} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t('team.inviteTitle')}
+      submitLabel={t('team.sendInvitation')}
+      onClose={onClose}
+    >
       <FormTextField
         form={form}
         name="email"
