@@ -19,6 +19,7 @@ test('team', async ({ phone, secondPhone }) => {
   await phone.press('Send invitation');
   await capture(phone.page, 'team-invitation-errors');
   await phone.press('Close');
+  await phone.press(/^Discard$/);
   await phone.setAirplaneMode(true);
   await capture(phone.page, 'team-offline');
 });
