@@ -34,5 +34,3 @@ export const crm = {
     refused: 'The CRM refused it',
   },
 } as const;
-
-export const crmErrors = {} as const;

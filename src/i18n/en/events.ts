@@ -17,5 +17,3 @@ export const events = {
   noMatchTitle: 'No events found',
   noMatchMessage: 'Nothing here matches “{{query}}”.',
 } as const;
-
-export const eventsErrors = {} as const;

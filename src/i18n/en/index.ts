@@ -6,14 +6,14 @@ import { attendees } from './attendees';
 import { auth, authErrors } from './auth';
 import { badges, badgesErrors } from './badges';
 import { common, commonErrors } from './common';
-import { crm, crmErrors } from './crm';
+import { crm } from './crm';
 import { eventHub, eventHubErrors } from './eventHub';
 import { eventSetup, eventSetupErrors } from './eventSetup';
-import { events, eventsErrors } from './events';
+import { events } from './events';
 import { followUp, followUpErrors } from './followUp';
 import { messages, messagesErrors } from './messages';
 import { payments, paymentsErrors } from './payments';
-import { reports, reportsErrors } from './reports';
+import { reports } from './reports';
 import { scanner } from './scanner';
 import { sponsors, sponsorsErrors } from './sponsors';
 import { syncStatus, syncStatusErrors } from './syncStatus';
@@ -50,14 +50,11 @@ export const en = {
     ...authErrors,
     ...badgesErrors,
     ...commonErrors,
-    ...crmErrors,
     ...eventHubErrors,
     ...eventSetupErrors,
-    ...eventsErrors,
     ...followUpErrors,
     ...messagesErrors,
     ...paymentsErrors,
-    ...reportsErrors,
     ...sponsorsErrors,
     ...syncStatusErrors,
     ...teamErrors,

@@ -124,5 +124,3 @@ export const reports = {
     },
   },
 } as const;
-
-export const reportsErrors = {} as const;

@@ -79,8 +79,7 @@ test('a session is deleted after a confirmation', async () => {
   await openAgenda();
   await pressButton(/Opening keynote/);
 
-  // `pressButton` awaits the handler, which here settles only after the confirmation.
-  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  await pressButton('Delete');
   await screen.findByText('Delete this session?');
   await pressButton('Delete');
 
