@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { type AttendanceCounts, countAttendance } from '../domain/attendance';
 import { isFailed, type PendingOp } from '../domain/operations';
@@ -6,7 +7,7 @@ import type { AttendeeSnapshot } from '../domain/projection';
 import { useEvent } from '../navigation/EventContext';
 import { useIsOnline } from '../stores/network';
 import { useSessionStore } from '../stores/session';
-import type { EventState } from './LocalState';
+import type { EventState, LocalStateValues } from './LocalState';
 import { useSyncEngine } from './SyncEngineContext';
 
 const EMPTY_SNAPSHOT: AttendeeSnapshot = {
@@ -16,9 +17,20 @@ const EMPTY_SNAPSHOT: AttendeeSnapshot = {
   attendeeIdByOperation: new Map(),
 };
 
+/** A covered screen does not subscribe, so that a scan renders only the scanner. */
+function useLocalState<Value>(select: (values: LocalStateValues) => Value): Value {
+  const { store } = useSyncEngine().state;
+  const isFocused = useIsFocused();
+  const subscribe = useCallback(
+    (onChange: () => void) => (isFocused ? store.subscribe(onChange) : () => undefined),
+    [isFocused, store],
+  );
+  return useSyncExternalStore(subscribe, () => select(store.getState()));
+}
+
 function useEventState<Value>(select: (state: EventState | undefined) => Value): Value {
   const { id } = useEvent();
-  return useStore(useSyncEngine().state.store, ({ events }) => select(events[id]));
+  return useLocalState(({ events }) => select(events[id]));
 }
 
 /** The open event's attendees as this phone knows them. It is empty for a sponsor rep. */
@@ -43,7 +55,7 @@ export function useAttendanceCounts(): AttendanceCounts {
 
 /** The user's queue for all events, oldest first. */
 export function useQueuedOperations(): readonly PendingOp[] {
-  return useStore(useSyncEngine().state.store, state => state.operations);
+  return useLocalState(state => state.operations);
 }
 
 export interface SyncSummary {
