@@ -4,7 +4,7 @@ import { buildServerEnvironment, DEV_STACK, findServerPython, SERVER_DIRECTORY }
 
 const { status } = spawnSync(findServerPython(), ['-m', ...process.argv.slice(2)], {
   cwd: SERVER_DIRECTORY,
-  env: { ...buildServerEnvironment(DEV_STACK), DATABASE_POOL_SIZE: '0' },
+  env: buildServerEnvironment(DEV_STACK),
   stdio: 'inherit',
 });
 process.exit(status ?? 1);

@@ -43,12 +43,11 @@ async function startStack(stack: Stack): Promise<void> {
   await Promise.all(Object.entries(ports).map(([name, port]) => requireFreePort(name, port)));
 
   const server = { cwd: SERVER_DIRECTORY, env: buildServerEnvironment(stack) };
-  const unpooledServer = { ...server, env: { ...server.env, DATABASE_POOL_SIZE: '0' } };
   const preparation = spawnSync(
     python,
     ['manage.py', 'prepare_database', ...(isE2e ? ['--reset'] : [])],
     {
-      ...unpooledServer,
+      ...server,
       stdio: 'inherit',
     },
   );
@@ -68,9 +67,9 @@ async function startStack(stack: Stack): Promise<void> {
     {
       name: 'worker',
       command: `${celery} worker --pool threads --concurrency 3`,
-      ...unpooledServer,
+      ...server,
     },
-    { name: 'beat', command: `${celery} beat`, ...unpooledServer },
+    { name: 'beat', command: `${celery} beat`, ...server },
     {
       name: 'inbox',
       command: `maildev --ip 127.0.0.1 --web-ip 127.0.0.1 --smtp ${ports.smtp} --web ${ports.inbox} --silent`,

@@ -64,15 +64,9 @@ DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
 
 DATABASES = {"default": env.db("DATABASE_URL")}
-DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
-# Celery's forked workers cannot share a connection pool: they run with DATABASE_POOL_SIZE=0.
-DATABASE_POOL_SIZE: int = env.int("DATABASE_POOL_SIZE", default=8)
-if DATABASE_POOL_SIZE:
-    DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
-        "min_size": 1,
-        "max_size": DATABASE_POOL_SIZE,
-        "timeout": 10,
-    }
+DATABASES["default"].update(CONN_MAX_AGE=None, CONN_HEALTH_CHECKS=True)
+# Each thread of a web process serves one request at a time and keeps one connection.
+WEB_THREAD_COUNT: int = env.int("WEB_THREAD_COUNT", default=8)
 
 REDIS_URL: str = env.str("REDIS_URL", default="")
 

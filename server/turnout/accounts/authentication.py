@@ -7,6 +7,9 @@ from rest_framework.exceptions import AuthenticationFailed
 from rest_framework.request import Request
 
 from turnout.accounts.models import DeviceToken, User
+from turnout.core.compiled_queries import Argument, CompiledModelQuery
+
+TOKEN_QUERY = CompiledModelQuery(DeviceToken.objects.filter(key=Argument("key")), related="user")
 
 
 def hash_token(token: str) -> str:
@@ -15,13 +18,14 @@ def hash_token(token: str) -> str:
 
 class BearerAuthentication(TokenAuthentication):
     keyword = "Bearer"
-    model = DeviceToken
 
     def authenticate_credentials(self, key: str) -> tuple[User, DeviceToken]:
-        user, device_token = super().authenticate_credentials(hash_token(key))
+        device_token = next(iter(TOKEN_QUERY.fetch_instances(key=hash_token(key))), None)
+        if device_token is None:
+            raise AuthenticationFailed("The token is not valid.")
         if device_token.expires_at <= timezone.now():
             raise AuthenticationFailed("The token has expired.", code="session_expired")
-        return user, device_token
+        return device_token.user, device_token
 
 
 def get_user(request: Request) -> User:

@@ -6,13 +6,15 @@ renderer take four times as long. `serializers.AttendeeSerializer` describes the
 
 from collections import defaultdict
 from collections.abc import Collection
+from functools import cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import Q
 
 from turnout.attendees.models import Attendee
 from turnout.checkins.models import CheckIn
+from turnout.core.compiled_queries import Argument, CompiledQuery, IsInList
 from turnout.events.models import Event
 
 PAGE_SIZE = 2500
@@ -54,6 +56,14 @@ CHECK_IN_COLUMNS = {
     "undoneByName": "undone_by__display_name",
 }
 
+ATTENDEE_VALUES = Attendee.objects.values_list(*ATTENDEE_COLUMNS.values())
+ROWS_BY_ID_QUERY = CompiledQuery(ATTENDEE_VALUES.filter(IsInList("id", "ids")))
+CHECK_INS_QUERY = CompiledQuery(
+    CheckIn.objects.filter(IsInList("attendee_id", "attendee_ids"))
+    .order_by("scanned_at", "id")
+    .values_list("attendee_id", *CHECK_IN_COLUMNS.values())
+)
+
 AttendeeRow = dict[str, Any]
 
 
@@ -66,30 +76,36 @@ class FeedCursor(NamedTuple):
 
 
 def read_feed_page(*, event: Event, cursor: FeedCursor) -> dict[str, Any]:
-    later_attendees = event.attendees.filter(
-        Q(revision__gt=cursor.revision) | Q(id__gt=cursor.attendee_id),
-        revision__gte=cursor.revision,
-    )
-    rows = _read_rows(later_attendees.order_by("revision", "id")[:PAGE_SIZE])
+    rows = _build_rows(_get_page_query(PAGE_SIZE).fetch_rows(event_id=event.id, **cursor._asdict()))
     next_cursor = FeedCursor(rows[-1]["revision"], rows[-1]["id"]) if rows else cursor
     return {"results": rows, "cursor": str(next_cursor), "hasMore": len(rows) == PAGE_SIZE}
 
 
 def read_attendee_rows(attendee_ids: Collection[UUID]) -> dict[UUID, AttendeeRow]:
-    return {row["id"]: row for row in _read_rows(Attendee.objects.filter(id__in=attendee_ids))}
+    if not attendee_ids:
+        return {}
+    rows = _build_rows(ROWS_BY_ID_QUERY.fetch_rows(ids=list(attendee_ids)))
+    return {row["id"]: row for row in rows}
 
 
-def _read_rows(attendees: QuerySet[Attendee]) -> list[AttendeeRow]:
+@cache
+def _get_page_query(page_size: int) -> CompiledQuery:
+    return CompiledQuery(
+        ATTENDEE_VALUES.filter(
+            Q(revision__gt=Argument("revision")) | Q(id__gt=Argument("attendee_id")),
+            revision__gte=Argument("revision"),
+            event_id=Argument("event_id"),
+        ).order_by("revision", "id")[:page_size]
+    )
+
+
+def _build_rows(attendee_values: list[tuple[Any, ...]]) -> list[AttendeeRow]:
+    rows = [dict(zip(ATTENDEE_COLUMNS, values, strict=True)) for values in attendee_values]
     # Check-ins are read second, so they are never older than their row's revision. If they are
     # newer, the attendee has a higher revision by now and comes through the feed again.
-    rows = [
-        dict(zip(ATTENDEE_COLUMNS, values, strict=True))
-        for values in attendees.values_list(*ATTENDEE_COLUMNS.values())
-    ]
-    check_ins = CheckIn.objects.filter(attendee_id__in=[row["id"] for row in rows])
     check_ins_by_attendee = defaultdict(list)
-    for attendee_id, *values in check_ins.order_by("scanned_at", "id").values_list(
-        "attendee_id", *CHECK_IN_COLUMNS.values()
+    for attendee_id, *values in CHECK_INS_QUERY.fetch_rows(
+        attendee_ids=[row["id"] for row in rows]
     ):
         check_ins_by_attendee[attendee_id].append(dict(zip(CHECK_IN_COLUMNS, values, strict=True)))
     for row in rows:

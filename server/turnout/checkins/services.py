@@ -1,17 +1,36 @@
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from django.db.models import Exists, Q, QuerySet
+from django.db.models import Exists
 from django.utils import timezone
 
 from turnout.attendees.models import Attendee
 from turnout.checkins.batch import CheckInBatch
 from turnout.checkins.decisions import decide_scan, get_pass_refusal
 from turnout.checkins.models import CheckIn, EarlyUndo, ReviewReason
+from turnout.core.compiled_queries import Argument, CompiledModelQuery, IsInList
 from turnout.core.errors import ConflictError, NotFoundError, ServiceError
 from turnout.events.locking import lock_event
 from turnout.events.models import Event, Membership
+
+# Early undos are rare, so the attendee query tells whether reading them is needed.
+SCANNED_ATTENDEES = Attendee.objects.filter(event_id=Argument("event_id")).annotate(
+    has_early_undos=Exists(
+        EarlyUndo.objects.filter(IsInList("check_in_id", "scan_ids"), event_id=Argument("event_id"))
+    )
+)
+CURRENT_CODE_QUERY = CompiledModelQuery(
+    SCANNED_ATTENDEES.filter(IsInList("pass_code", "pass_codes")), related="ticket_type"
+)
+REPLACED_CODE_QUERY = CompiledModelQuery(
+    SCANNED_ATTENDEES.filter(replaced_pass_codes__overlap=Argument("pass_codes")),
+    related="ticket_type",
+)
+STORED_CHECK_INS_QUERY = CompiledModelQuery(
+    CheckIn.objects.filter(IsInList("id", "scan_ids") | IsInList("attendee_id", "attendee_ids"))
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -31,21 +50,16 @@ def record_check_ins(
     """Record the scans in order, and return each one's check-in or the error that refused it."""
     event = membership.event
     scan_ids = [scan.id for scan in scans]
-    early_undos = event.early_undos.filter(check_in_id__in=scan_ids)
     with lock_event(event.id):
-        # Early undos are rare, so the attendee query tells whether reading them is needed.
-        attendees = _map_pass_codes(
-            event.attendees.annotate(has_early_undos=Exists(early_undos)),
-            {scan.pass_code for scan in scans},
+        attendees = find_attendees_by_pass_code(event, {scan.pass_code for scan in scans}, scan_ids)
+        undos_by_id = {}
+        if any(vars(item)["has_early_undos"] for item in attendees.values()):
+            early_undos = event.early_undos.filter(check_in_id__in=scan_ids)
+            undos_by_id = {undo.check_in_id: undo for undo in early_undos}
+        stored_check_ins = STORED_CHECK_INS_QUERY.fetch_instances(
+            scan_ids=scan_ids, attendee_ids=[item.id for item in attendees.values()]
         )
-        has_early_undos = any(vars(item)["has_early_undos"] for item in attendees.values())
-        undos_by_id = {undo.check_in_id: undo for undo in early_undos} if has_early_undos else {}
-        batch = CheckInBatch(
-            event=event,
-            stored_check_ins=CheckIn.objects.filter(
-                Q(id__in=scan_ids) | Q(attendee_id__in=[item.id for item in attendees.values()])
-            ),
-        )
+        batch = CheckInBatch(event=event, stored_check_ins=stored_check_ins)
         outcomes: list[CheckIn | ServiceError] = []
         for scan in scans:
             try:
@@ -94,16 +108,15 @@ def undo_check_ins(*, membership: Membership, check_in_ids: list[UUID]) -> Atten
     return next(iter(attendees_by_id.values()), None)
 
 
-def find_attendees_by_pass_code(event: Event, pass_codes: set[str]) -> dict[str, Attendee]:
+def find_attendees_by_pass_code(
+    event: Event, pass_codes: set[str], scan_ids: Sequence[UUID] = ()
+) -> dict[str, Attendee]:
     """Map each of `pass_codes` that is current or was replaced by a reissue to its attendee."""
-    return _map_pass_codes(event.attendees.all(), pass_codes)
-
-
-def _map_pass_codes(attendees: QuerySet[Attendee], pass_codes: set[str]) -> dict[str, Attendee]:
-    attendees = attendees.select_related("ticket_type")
-    matches = {item.id: item for item in attendees.filter(pass_code__in=pass_codes)}
-    if unmatched_codes := pass_codes - {item.pass_code for item in matches.values()}:
-        for item in attendees.filter(replaced_pass_codes__overlap=list(unmatched_codes)):
+    scope = {"event_id": event.id, "scan_ids": list(scan_ids)}
+    current_matches = CURRENT_CODE_QUERY.fetch_instances(pass_codes=list(pass_codes), **scope)
+    matches = {item.id: item for item in current_matches}
+    if unmatched_codes := pass_codes - {item.pass_code for item in current_matches}:
+        for item in REPLACED_CODE_QUERY.fetch_instances(pass_codes=list(unmatched_codes), **scope):
             matches.setdefault(item.id, item)
     return {
         pass_code: item

@@ -8,7 +8,7 @@ ASGIApplication = Callable[[Any, Any, Any], Awaitable[None]]
 
 
 def limit_body_size(application: ASGIApplication) -> ASGIApplication:
-    """Refuse an oversized body from its headers. Django would first copy all of it to disk."""
+    """Refuse an oversized body from its headers. DRF's parsers bypass Django's own limit."""
 
     async def handle_request(scope: Any, receive: Any, send: Any) -> None:
         headers = dict(scope.get("headers", ()))

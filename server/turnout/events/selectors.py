@@ -1,17 +1,27 @@
 from uuid import UUID
 
 from turnout.accounts.models import User
+from turnout.core.compiled_queries import Argument, CompiledModelQuery
 from turnout.core.errors import InvalidFieldError, NotFoundError
 from turnout.events.models import Event, Membership, TicketType
+
+MEMBERSHIP_QUERY = CompiledModelQuery(
+    Membership.objects.filter(user_id=Argument("user_id"), event_id=Argument("event_id")),
+    related="event",
+)
+
+
+def find_membership(*, user: User, event_id: UUID) -> Membership | None:
+    """Return the user's membership with its event, also if the user has been removed."""
+    return next(iter(MEMBERSHIP_QUERY.fetch_instances(user_id=user.id, event_id=event_id)), None)
 
 
 def get_membership(*, user: User, event_id: UUID) -> Membership:
     """Return the user's active membership. A non-member cannot tell whether the event exists."""
-    memberships = Membership.objects.filter_active().select_related("event")
-    try:
-        return memberships.get(user=user, event_id=event_id)
-    except Membership.DoesNotExist:
-        raise NotFoundError("event_not_found", f"Event {event_id} was not found.") from None
+    membership = find_membership(user=user, event_id=event_id)
+    if membership is None or membership.removed_at:
+        raise NotFoundError("event_not_found", f"Event {event_id} was not found.")
+    return membership
 
 
 def list_memberships(*, user: User) -> list[Membership]:

@@ -17,6 +17,7 @@ from turnout.core.errors import NotFoundError, ServiceError, UnavailableError
 from turnout.core.exception_handler import convert_validation_error
 from turnout.core.serializers import Serializer
 from turnout.events.models import Membership
+from turnout.events.selectors import find_membership
 from turnout.sync.access import authorize_operation
 from turnout.sync.handlers import OPERATION_TYPES
 from turnout.sync.operations import Applied, Operation, Outcome
@@ -96,8 +97,7 @@ def _parse_operation(
 
     event_id = fields.pop("event_id")
     if event_id not in memberships:
-        matches = user.memberships.select_related("event").filter(event_id=event_id)
-        memberships[event_id] = matches.first()
+        memberships[event_id] = find_membership(user=user, event_id=event_id)
     if (membership := memberships[event_id]) is None:
         raise NotFoundError("event_not_found", f"Event {event_id} was not found.")
     operation = Operation(membership=membership, device_id=device_id, **fields)
