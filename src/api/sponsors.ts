@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { SYNC_INTERVAL_MS } from '../constants/timing';
 import { callApi } from './client';
 import { PERSISTED, queryClient } from './queryClient';
 import type { Schemas } from './types';
@@ -19,7 +20,9 @@ export function useSponsors(eventId: string): UseQueryResult<Sponsor[]> {
     refetchInterval: ({ state }) =>
       state.data?.some(({ deliveryStatus }) => deliveryStatus === 'sending')
         ? DELIVERY_POLL_INTERVAL_MS
-        : false,
+        : SYNC_INTERVAL_MS,
+    // Reps add leads all the time, so each screen starts with a refetch.
+    staleTime: 0,
     meta: PERSISTED,
   });
 }
