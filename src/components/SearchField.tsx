@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { colors, radii, shadows, sizes, typography } from '../constants/theme';
@@ -8,6 +8,7 @@ import { IconButton } from './IconButton';
 interface SearchFieldProps extends TextInputProps {
   value: string;
   placeholder: string;
+  ref?: Ref<TextInput>;
   onChangeText(text: string): void;
 }
 

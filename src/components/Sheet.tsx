@@ -1,4 +1,4 @@
-import React, { type ReactNode } from 'react';
+import React, { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -9,19 +9,31 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { ToastHost } from './toast';
 
+const ENTRY_DURATION_MS = 160;
+
 interface SheetProps {
   title: string;
   onClose(): void;
   footer?: ReactNode;
   /** False for a sheet whose child is its own list. The sheet then takes its full height. */
   isScrollable?: boolean;
+  /** Called once the sheet is in place. Before that, a field in it cannot take the focus. */
+  onShown?(): void;
   children: ReactNode;
 }
 
 /** A bottom sheet, open while it is mounted. */
-export function Sheet({ title, onClose, footer, isScrollable = true, children }: SheetProps) {
+export function Sheet(props: SheetProps) {
+  const { title, onClose, footer, isScrollable = true, onShown, children } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const reportShown = useEffectEvent(() => onShown?.());
+
+  useEffect(() => {
+    const timer = setTimeout(() => reportShown(), 2 * ENTRY_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <KeyboardAvoidingView
@@ -35,7 +47,7 @@ export function Sheet({ title, onClose, footer, isScrollable = true, children }:
           style={StyleSheet.absoluteFill}
         />
         <Animated.View
-          entering={FadeInDown.duration(160)}
+          entering={FadeInDown.duration(ENTRY_DURATION_MS)}
           style={[styles.sheet, !isScrollable && styles.fill, { paddingBottom: insets.bottom }]}
         >
           <View style={styles.header}>

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import React, { useCallback, useState } from 'react';
+import React, { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, type TextInput, View } from 'react-native';
 import type { Attendee } from '../../api/types';
 import { AttendeeRow } from '../../components/AttendeeRow';
 import { Button } from '../../components/Button';
@@ -30,6 +30,7 @@ export function SearchSheet({ card, onCheckIn, onWalkIn, onClose }: SearchSheetP
   const { t } = useTranslation();
   const event = useEvent();
   const isListComplete = useIsListComplete();
+  const field = useRef<TextInput>(null);
   const [query, setQuery] = useState('');
   const [hasTypedCode, setHasTypedCode] = useState(false);
   const typedCode = parseTypedCode(query, event.id);
@@ -81,10 +82,15 @@ export function SearchSheet({ card, onCheckIn, onWalkIn, onClose }: SearchSheetP
   }
 
   return (
-    <Sheet title={t('scanner.searchTitle')} isScrollable={false} onClose={onClose}>
+    <Sheet
+      title={t('scanner.searchTitle')}
+      isScrollable={false}
+      onShown={() => field.current?.focus()}
+      onClose={onClose}
+    >
       <View style={styles.search}>
         <SearchField
-          autoFocus
+          ref={field}
           placeholder={t('scanner.searchPlaceholder')}
           value={query}
           onChangeText={setQuery}
