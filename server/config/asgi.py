@@ -1,4 +1,6 @@
+import gc
 import os
+import sys
 
 import socketio
 from a2wsgi import WSGIMiddleware
@@ -16,9 +18,16 @@ django_application = WSGIMiddleware(
     workers=settings.WEB_THREAD_COUNT,
 )
 
-# The socket server imports models, which requires the app registry that the call above loads.
+# These import models, which requires the app registry that the call above loads.
+import config.urls  # noqa: E402, F401
 from turnout.realtime.server import create_socket_server  # noqa: E402
 
 application = socketio.ASGIApp(
     create_socket_server(), other_asgi_app=limit_body_size(django_application)
 )
+
+# The loaded code never becomes garbage, so a full collection during a request need not visit it.
+gc.freeze()
+# The thread that holds an event's lock needs the GIL after each query. At the default of 5 ms,
+# it waits that long each time while every other scan waits for it.
+sys.setswitchinterval(0.0005)

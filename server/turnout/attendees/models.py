@@ -105,6 +105,9 @@ class Attendee(UUIDModel):
             models.Index(fields=["event", "revision", "id"], name="attendee_feed"),
             models.Index(fields=["event", "email"], name="attendee_email"),
             models.Index(
+                fields=["event"], condition=Q(deleted_at__isnull=False), name="attendee_deleted"
+            ),
+            models.Index(
                 fields=["hold_expires_at"],
                 condition=Q(hold_expires_at__isnull=False),
                 name="attendee_hold",

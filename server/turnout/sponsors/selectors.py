@@ -11,7 +11,8 @@ IS_SHAREABLE = Q(attendee__shares_with_sponsors=True, attendee__deleted_at=None)
 
 def filter_shareable_leads(event: Event) -> QuerySet[Lead]:
     """Return the event's leads, without those of attendees who opted out or were deleted."""
-    return Lead.objects.filter(IS_SHAREABLE, event=event)
+    # The second condition lets PostgreSQL join only this event's attendees.
+    return Lead.objects.filter(IS_SHAREABLE, event=event, attendee__event=event)
 
 
 def list_sponsor_leads(sponsor: Sponsor) -> QuerySet[Lead]:
