@@ -20,9 +20,11 @@ export function QrCamera({ isTorchOn, onCodeRead }: QrCameraProps) {
     const image = new Image();
     image.onload = () => {
       const text = decodeQrImage(image, image.width, image.height);
-      performance.mark('qr-decoded');
-      reportCode(text);
-      timer = window.setInterval(() => reportCode(text), FRAME_INTERVAL_MS);
+      // As with a camera, the code is on screen before it is first reported.
+      timer = window.setInterval(() => {
+        performance.mark('qr-decoded');
+        reportCode(text);
+      }, FRAME_INTERVAL_MS);
     };
     image.src = imageUrl;
     return () => {

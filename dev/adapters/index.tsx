@@ -13,6 +13,8 @@ const SOUND_URLS = import.meta.glob<string>('../../android/app/src/main/res/raw/
   import: 'default',
 });
 
+const SOUNDS = new Map(Object.entries(SOUND_URLS).map(([path, url]) => [path, new Audio(url)]));
+
 const LazyPdfView = lazy(() => import('./PdfView'));
 
 export const previewAdapters: DeviceAdapters = {
@@ -42,9 +44,9 @@ export const previewAdapters: DeviceAdapters = {
   },
   playScanSound: tone => {
     deviceLog.sounds.push(tone);
-    const url = SOUND_URLS[`../../android/app/src/main/res/raw/scan_${tone}.wav`];
+    const sound = SOUNDS.get(`../../android/app/src/main/res/raw/scan_${tone}.wav`);
     // A browser refuses to play before the first user gesture.
-    new Audio(url).play().catch(() => undefined);
+    sound?.play().catch(() => undefined);
   },
   setKeepAwake: isEnabled => {
     deviceLog.isKeptAwake = isEnabled;

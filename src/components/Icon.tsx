@@ -1,5 +1,5 @@
 import { Lucide } from '@react-native-vector-icons/lucide/static';
-import React, { type ComponentProps } from 'react';
+import React, { type ComponentProps, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, type Tone, tones } from '../constants/theme';
 
@@ -12,9 +12,9 @@ interface IconProps {
 }
 
 /** Decorative: the control that contains an icon carries the label. */
-export function Icon({ name, size = 20, color = colors.text }: IconProps) {
-  return <Lucide name={name} size={size} color={color} aria-hidden />;
-}
+export const Icon = memo(({ name, size = 20, color = colors.text }: IconProps) => (
+  <Lucide name={name} size={size} color={color} aria-hidden />
+));
 
 interface IconWellProps {
   name: IconName;

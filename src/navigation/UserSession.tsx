@@ -10,6 +10,7 @@ import { ErrorState } from '../components/ErrorState';
 import { showErrorToast } from '../components/toast';
 import { getQueryCacheKey } from '../db/keys';
 import { deviceStorage } from '../db/storage';
+import { getEventStatus } from '../domain/events';
 import { useNetworkStore } from '../stores/network';
 import { useSessionStore } from '../stores/session';
 import { SyncEngine } from '../sync/SyncEngine';
@@ -72,11 +73,22 @@ export function UserSession({ user, children }: { user: User; children: ReactNod
 }
 
 function SyncScope({ engine, children }: { engine: SyncEngine; children: ReactNode }) {
-  const eventIds = useEvents()
-    .data?.map(event => (event.role === 'sponsor_rep' || event.erasedAt ? '' : event.id))
+  const events = useEvents().data;
+  const liveEventId = events?.find(
+    event => event.role !== 'sponsor_rep' && getEventStatus(event, Date.now()) === 'live',
+  )?.id;
+  const eventIds = events
+    ?.map(event => (event.role === 'sponsor_rep' || event.erasedAt ? '' : event.id))
     .join();
 
   useEffect(() => runWhileAuthorized(engine), [engine]);
+
+  // After a restart at the door, the list loads while the user finds the way to the scanner.
+  useEffect(() => {
+    if (liveEventId) {
+      engine.state.loadCache(liveEventId).catch(showErrorToast);
+    }
+  }, [engine, liveEventId]);
 
   useEffect(() => {
     if (eventIds !== undefined) {

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { type AttendanceCounts, countAttendance } from '../domain/attendance';
 import { isFailed, type PendingOp } from '../domain/operations';
@@ -17,15 +17,12 @@ const EMPTY_SNAPSHOT: AttendeeSnapshot = {
   attendeeIdByOperation: new Map(),
 };
 
-/** A covered screen does not subscribe, so that a scan renders only the scanner. */
+/** A covered screen keeps the values that it last showed, so that a scan renders only the scanner. */
 function useLocalState<Value>(select: (values: LocalStateValues) => Value): Value {
   const { store } = useSyncEngine().state;
   const isFocused = useIsFocused();
-  const subscribe = useCallback(
-    (onChange: () => void) => (isFocused ? store.subscribe(onChange) : () => undefined),
-    [isFocused, store],
-  );
-  return useSyncExternalStore(subscribe, () => select(store.getState()));
+  const frozenValues = useMemo(() => (isFocused ? null : store.getState()), [isFocused, store]);
+  return useStore(store, values => select(frozenValues ?? values));
 }
 
 function useEventState<Value>(select: (state: EventState | undefined) => Value): Value {
@@ -49,7 +46,8 @@ export function useLastSyncTime(): string | null {
 
 export function useAttendanceCounts(): AttendanceCounts {
   const event = useEvent();
-  const { attendees } = useAttendeeSnapshot();
+  // Counting visits every attendee, so it waits until the scan's card is on screen.
+  const attendees = useDeferredValue(useAttendeeSnapshot().attendees);
   return useMemo(() => countAttendance(event, attendees), [event, attendees]);
 }
 

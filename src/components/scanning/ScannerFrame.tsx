@@ -1,18 +1,15 @@
-import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import React, { type ReactNode, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import type { ScanTone } from '../../adapters/types';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { CodeDebouncer } from '../../domain/CodeDebouncer';
-import { usePreferencesStore } from '../../stores/preferences';
 import { Icon, type IconName } from '../Icon';
-import { IconButton } from '../IconButton';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import { SCAN_CARD_MIN_HEIGHT, type ScanCardAction } from './ScanResultCard';
+import { ScannerHeader, ScannerToolbar } from './ScannerControls';
 import { useCameraPermission } from './useCameraPermission';
 import { Brackets, CameraUnavailable } from './Viewfinder';
 
@@ -34,13 +31,10 @@ interface ScannerFrameProps {
 /** The full-screen camera with its controls, above the sheet that holds the result. */
 export function ScannerFrame(props: ScannerFrameProps) {
   const { heading, card, tone, prompt, fallbackHint, toolbarActions, isPaused, onScan } = props;
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const { QrCamera, setKeepAwake } = useAdapters();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const permission = useCameraPermission();
-  const isMuted = usePreferencesStore(state => state.isScannerMuted);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [debouncer] = useState(() => new CodeDebouncer());
   const hasCamera = permission === 'granted' || permission === null;
@@ -71,29 +65,11 @@ export function ScannerFrame(props: ScannerFrameProps) {
           <QrCamera isTorchOn={isTorchOn} onCodeRead={handleCodeRead} />
         </View>
       )}
-      <View style={[styles.header, { paddingTop: insets.top + 6 }]}>
-        <IconButton
-          icon="x"
-          variant="dark"
-          label={t('scanner.close')}
-          onPress={navigation.goBack}
-        />
-        {heading}
-        <IconButton
-          icon={isMuted ? 'volume-off' : 'volume-2'}
-          variant="dark"
-          label={t(isMuted ? 'scanner.unmute' : 'scanner.mute')}
-          onPress={() => usePreferencesStore.setState({ isScannerMuted: !isMuted })}
-        />
-        {hasCamera && (
-          <IconButton
-            icon={isTorchOn ? 'flashlight-off' : 'flashlight'}
-            variant="dark"
-            label={t(isTorchOn ? 'scanner.torchOff' : 'scanner.torchOn')}
-            onPress={() => setIsTorchOn(!isTorchOn)}
-          />
-        )}
-      </View>
+      <ScannerHeader
+        heading={heading}
+        isTorchOn={hasCamera ? isTorchOn : null}
+        onTorchChange={setIsTorchOn}
+      />
       <View style={styles.viewfinder}>
         {hasCamera ? (
           <Brackets tone={tone} />
@@ -103,16 +79,7 @@ export function ScannerFrame(props: ScannerFrameProps) {
       </View>
       <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
         <ScrollView bounces={false}>{card || (hasCamera && <Prompt {...prompt} />)}</ScrollView>
-        <View style={styles.toolbar}>
-          {toolbarActions.map(({ icon, label, onPress }) => (
-            <Touchable key={label} onPress={onPress} style={styles.toolbarAction}>
-              <Icon name={icon} color={colors.textInverse} />
-              <Text variant="labelStrong" color={colors.textInverse} maxFontSizeMultiplier={1.3}>
-                {label}
-              </Text>
-            </Touchable>
-          ))}
-        </View>
+        <ScannerToolbar actions={toolbarActions} />
       </View>
     </View>
   );
@@ -134,15 +101,6 @@ function Prompt({ icon, title, message }: ScannerFrameProps['prompt']) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.scanner },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: spacing.card,
-    paddingBottom: 8,
-    // Keeps the white text readable over a bright camera image.
-    backgroundColor: colors.scrim,
-  },
   viewfinder: { flex: 1 },
   sheet: {
     alignSelf: 'center',
@@ -163,14 +121,5 @@ const styles = StyleSheet.create({
     padding: 24,
     borderRadius: radii.cover,
     backgroundColor: colors.scannerRaised,
-  },
-  toolbar: { flexDirection: 'row', paddingVertical: 6 },
-  toolbarAction: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 7,
-    minHeight: sizes.control,
   },
 });

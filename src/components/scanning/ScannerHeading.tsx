@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import React from 'react';
+import React, { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes } from '../../constants/theme';
@@ -15,7 +15,7 @@ interface ScannerHeadingProps {
 }
 
 /** A scanner's title above the state of the queue. It opens Sync status. */
-export function ScannerHeading({ title, isDownloading }: ScannerHeadingProps) {
+export const ScannerHeading = memo(({ title, isDownloading }: ScannerHeadingProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { connection, pendingCount, failedCount } = useSyncSummary();
@@ -54,7 +54,7 @@ export function ScannerHeading({ title, isDownloading }: ScannerHeadingProps) {
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },

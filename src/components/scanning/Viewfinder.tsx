@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -16,7 +16,7 @@ const BRACKET_COLORS: Record<ScanTone, string> = {
   rejected: colors.scannerDanger,
 };
 
-export function Brackets({ tone }: { tone?: ScanTone }) {
+export const Brackets = memo(({ tone }: { tone?: ScanTone }) => {
   return (
     <View aria-hidden style={styles.brackets}>
       <Svg width="100%" height="100%" viewBox="0 0 280 280" style={styles.bracketImage}>
@@ -30,7 +30,7 @@ export function Brackets({ tone }: { tone?: ScanTone }) {
       </Svg>
     </View>
   );
-}
+});
 
 interface CameraUnavailableProps {
   permission: Exclude<CameraPermission, 'granted'>;

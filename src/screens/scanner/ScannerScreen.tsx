@@ -1,8 +1,9 @@
-import React, { useState } from 'react';
+import React, { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Attendee } from '../../api/types';
 import { ScannerFrame } from '../../components/scanning/ScannerFrame';
 import { ScannerHeading } from '../../components/scanning/ScannerHeading';
+import type { ScanCardAction } from '../../components/scanning/ScanResultCard';
 import { SwitchToInPersonSheet } from '../../components/scanning/SwitchToInPersonSheet';
 import { parseQrPayload } from '../../domain/passCodes';
 import { useEvent } from '../../navigation/EventContext';
@@ -21,6 +22,19 @@ export function ScannerScreen({ navigation }: EventScreenProps<'Scanner'>) {
   const { result, isChecking, checkIn, undoCheckIn } = useDoorScanner();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
 
+  const toolbarActions = useMemo<ScanCardAction[]>(
+    () => [
+      { icon: 'search', label: t('scanner.search'), onPress: () => setSheet({ name: 'search' }) },
+      {
+        icon: 'user-plus',
+        label: t('common.walkIn'),
+        onPress: () => navigation.navigate('WalkIn'),
+      },
+      { icon: 'history', label: t('scanner.recent'), onPress: () => setSheet({ name: 'recent' }) },
+    ],
+    [navigation, t],
+  );
+
   function closeSheet(): void {
     setSheet(null);
   }
@@ -33,7 +47,7 @@ export function ScannerScreen({ navigation }: EventScreenProps<'Scanner'>) {
   return (
     <>
       <ScannerFrame
-        heading={<ArrivalCount />}
+        heading={ARRIVAL_COUNT}
         card={
           result && (
             <DoorCard
@@ -58,19 +72,7 @@ export function ScannerScreen({ navigation }: EventScreenProps<'Scanner'>) {
               }
         }
         fallbackHint={t('scanner.searchHint')}
-        toolbarActions={[
-          {
-            icon: 'search',
-            label: t('scanner.search'),
-            onPress: () => setSheet({ name: 'search' }),
-          },
-          { icon: 'user-plus', label: t('common.walkIn'), onPress: openWalkIn },
-          {
-            icon: 'history',
-            label: t('scanner.recent'),
-            onPress: () => setSheet({ name: 'recent' }),
-          },
-        ]}
+        toolbarActions={toolbarActions}
         isPaused={sheet !== null}
         onScan={text => checkIn(parseQrPayload(text, event.id))}
       />
@@ -100,3 +102,6 @@ function ArrivalCount() {
   const title = t('scanner.count', { arrived: atVenue, total: inPersonTickets });
   return <ScannerHeading title={title} isDownloading={!useIsListComplete()} />;
 }
+
+/** One element, so that the memoized header does not render again. */
+const ARRIVAL_COUNT = <ArrivalCount />;

@@ -15,6 +15,8 @@ import { useSyncEngine } from '../../sync/SyncEngineContext';
 
 /** A green card that stayed up could be taken for the next guest's result. */
 const CARD_DURATION_MS = 30_000;
+/** A faster decision replaces the previous card directly, with no "Checking" in between. */
+const CHECKING_DELAY_MS = 200;
 
 export interface ScanResult {
   content: ScanCardContent;
@@ -34,7 +36,7 @@ export function useDoorScanner(): DoorScanner {
   const context = useScanContext();
   const giveFeedback = useScanFeedback();
   const [result, setResult] = useState<ScanResult | null>(null);
-  const [pendingCount, setPendingCount] = useState(0);
+  const [isChecking, setIsChecking] = useState(false);
 
   useEffect(() => {
     if (result) {
@@ -57,10 +59,13 @@ export function useDoorScanner(): DoorScanner {
   }
 
   async function checkIn(payload: ParsedPayload): Promise<void> {
-    setResult(null);
-    setPendingCount(count => count + 1);
+    const timer = setTimeout(() => {
+      setResult(null);
+      setIsChecking(true);
+    }, CHECKING_DELAY_MS);
     const newResult = await getResult(payload);
-    setPendingCount(count => count - 1);
+    clearTimeout(timer);
+    setIsChecking(false);
     setResult(newResult);
     giveFeedback(newResult.content);
   }
@@ -75,5 +80,5 @@ export function useDoorScanner(): DoorScanner {
     }
   }
 
-  return { result, isChecking: pendingCount > 0, checkIn, undoCheckIn };
+  return { result, isChecking, checkIn, undoCheckIn };
 }
