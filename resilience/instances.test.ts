@@ -5,7 +5,7 @@ import { test, type TestContext } from 'node:test';
 import { io, type Socket } from 'socket.io-client';
 import { ApiClient } from '../benchmarks/harness/ApiClient';
 import { Cluster } from '../benchmarks/harness/Cluster';
-import { waitUntil } from '../benchmarks/harness/timing';
+import { waitUntilSent } from '../benchmarks/harness/sendLog';
 import { BENCHMARK_STACK } from '../dev/stack';
 
 const PORTS = [BENCHMARK_STACK.ports.api, BENCHMARK_STACK.ports.api + 100];
@@ -69,7 +69,7 @@ async function testTwoInstances(
 
   await context.test('two workers share a send, and each attendee is counted once', async () => {
     const [client] = clients as [ApiClient];
-    const { id: messageId } = await client.call('post', '/events/{eventId}/messages', {
+    await client.call('post', '/events/{eventId}/messages', {
       path,
       body: {
         channel: 'email',
@@ -78,12 +78,7 @@ async function testTwoInstances(
         body: 'Doors are open.',
       },
     });
-    const getMessage = () =>
-      client.call('get', '/events/{eventId}/messages/{messageId}', {
-        path: { eventId, messageId },
-      });
-    await waitUntil(async () => (await getMessage()).status === 'sent');
-    assert.equal((await getMessage()).sentCount, INVITATION_COUNT);
+    assert.equal(await waitUntilSent(client, eventId), INVITATION_COUNT);
   });
 }
 

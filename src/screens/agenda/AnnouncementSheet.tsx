@@ -69,7 +69,6 @@ export function AnnouncementSheet({ onClose }: { onClose(): void }) {
             : getFieldError(form, 'text')
         }
         multiline
-        autoFocus
       />
       <SwitchRow
         icon="tv-minimal"
