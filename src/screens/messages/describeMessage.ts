@@ -76,9 +76,7 @@ export function describeDelay(reason: NonNullable<Message['delayReason']>): stri
 export function describeAudience(filter: AudienceFilter, event: Event): string {
   const { statuses = [], ticketTypeIds = [], attendanceMode, hasAttended } = filter;
   const ticketNames = ticketTypeIds.map(
-    id =>
-      findTicketType(event, id)?.name ??
-      t('messages.audience.deletedTicketType'),
+    id => findTicketType(event, id)?.name ?? t('messages.audience.deletedTicketType'),
   );
   const conditions = [
     statuses.map(status => t(`common.attendeeStatus.${status}`)).join(', '),
