@@ -30,7 +30,8 @@ class Command(BaseCommand):
         _create_responses(event, random.sample(attendees, len(attendees) // 2))
         _create_leads(event, random.sample(attendees, len(attendees) // 2))
         with connection.cursor() as cursor:
-            cursor.execute("ANALYZE")
+            # Otherwise autovacuum processes the new rows during the measurement.
+            cursor.execute("VACUUM ANALYZE")
 
 
 def _create_payments(event: Event, attendees: list[Attendee]) -> None:
