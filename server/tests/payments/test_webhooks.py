@@ -184,3 +184,11 @@ def test_webhook_for_an_unknown_payment_is_acknowledged(payment):
     report = build_report(payment, Outcome.SUCCEEDED, provider_ref="pay_of_another_shop")
 
     assert send_webhook(report).status_code == 200
+
+
+def test_webhook_route_is_not_found_without_a_provider(client, settings):
+    settings.PAYMENT_PROVIDER = ""
+
+    response = client.post("/payments/webhook", {}, content_type="application/json")
+
+    assert response.status_code == 404

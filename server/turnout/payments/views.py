@@ -52,6 +52,8 @@ class PaymentWebhookView(PublicView):
     @extend_schema(request=OpenApiTypes.OBJECT, responses={200: OpenApiTypes.OBJECT})
     def post(self, request: Request) -> Response:
         """Receive a signed webhook from the payment provider."""
+        if not settings.PAYMENT_PROVIDER:
+            raise NotFoundError("not_found", "No payment provider is configured.")
         report = get_payment_provider().handle_webhook(body=request.body, headers=request.headers)
         if report:
             apply_provider_report(report=report)
