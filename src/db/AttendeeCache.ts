@@ -1,5 +1,5 @@
 import type { Attendee } from '../api/types';
-import type { AttendeeIndex } from '../domain/projection';
+import type { AttendeeTable } from '../domain/projection';
 import { getAttendeeCachePrefix } from './keys';
 import {
   type KeyValueStorage,
@@ -11,7 +11,10 @@ import {
 } from './keyValueStorage';
 import { Mutex } from './Mutex';
 
-/** A chunk is about 60 KB, so a scan rewrites little and long scan histories stay under 2 MB. */
+/**
+ * A chunk is about 60 KB, so a scan rewrites little and long scan histories stay under 2 MB.
+ * The number is part of the storage format: every chunk but the last is full.
+ */
 const ROWS_PER_CHUNK = 100;
 
 export interface FeedPosition {
@@ -22,14 +25,13 @@ export interface FeedPosition {
 }
 
 /** The server's attendee rows of one event, in memory and in storage. */
-export class AttendeeCache implements AttendeeIndex {
-  readonly byId = new Map<string, Attendee>();
-  readonly idByPassCode = new Map<string, string>();
+export class AttendeeCache implements AttendeeTable {
+  readonly rows: Attendee[] = [];
+  readonly indexById = new Map<string, number>();
+  readonly indexByPassCode = new Map<string, number>();
   position: FeedPosition = { cursor: '', isComplete: false, syncedAt: null };
   isDeleted = false;
 
-  private readonly chunkIds: string[][] = [];
-  private readonly chunkIndexById = new Map<string, number>();
   private readonly unsavedChunkIndexes = new Set<number>();
   private readonly mutex = new Mutex();
   private readonly prefix: string;
@@ -43,11 +45,19 @@ export class AttendeeCache implements AttendeeIndex {
   }
 
   async load(): Promise<void> {
-    const chunks = await readJsonByPrefix<Attendee[]>(this.storage, `${this.prefix}chunks/`);
-    for (const [chunkIndex, rows] of chunks) {
-      rows.forEach(row => this.indexRow(row, Number(chunkIndex)));
+    const [chunks, position] = await Promise.all([
+      readJsonByPrefix<Attendee[]>(this.storage, `${this.prefix}chunks/`),
+      readJson<FeedPosition>(this.storage, `${this.prefix}position`),
+    ]);
+    const orderedChunks = Array.from({ length: chunks.size }, (_, index) => chunks.get(`${index}`));
+    if (orderedChunks.includes(undefined)) {
+      // Only an interrupted deletion leaves a gap.
+      return this.removeStoredKeys();
     }
-    this.position = (await readJson(this.storage, `${this.prefix}position`)) ?? this.position;
+    for (const chunk of orderedChunks) {
+      chunk?.forEach(row => this.setRow(this.rows.length, row));
+    }
+    this.position = position ?? this.position;
   }
 
   /** Stores each row whose revision is higher than the cached one. Returns whether any was. */
@@ -57,10 +67,10 @@ export class AttendeeCache implements AttendeeIndex {
         return false;
       }
       for (const row of rows) {
-        if (row.revision > (this.byId.get(row.id)?.revision ?? -1)) {
-          const chunkIndex = this.chunkIndexById.get(row.id) ?? this.findChunkWithSpace();
-          this.indexRow(row, chunkIndex);
-          this.unsavedChunkIndexes.add(chunkIndex);
+        const index = this.indexById.get(row.id) ?? this.rows.length;
+        if (row.revision > (this.rows[index]?.revision ?? -1)) {
+          this.setRow(index, row);
+          this.unsavedChunkIndexes.add(Math.floor(index / ROWS_PER_CHUNK));
         }
       }
       const chunkIndexes = [...this.unsavedChunkIndexes];
@@ -68,7 +78,7 @@ export class AttendeeCache implements AttendeeIndex {
         this.storage,
         chunkIndexes.map(index => [
           `${this.prefix}chunks/${index}`,
-          this.chunkIds[index]?.map(id => this.byId.get(id)),
+          this.rows.slice(index * ROWS_PER_CHUNK, (index + 1) * ROWS_PER_CHUNK),
         ]),
       );
       this.unsavedChunkIndexes.clear();
@@ -89,23 +99,21 @@ export class AttendeeCache implements AttendeeIndex {
   deleteAll(): Promise<void> {
     return this.mutex.runExclusive(async () => {
       this.isDeleted = true;
-      await this.storage.removeItem(`${this.prefix}position`);
-      await removeKeys(this.storage, await listKeys(this.storage, this.prefix));
+      await this.removeStoredKeys();
     });
   }
 
-  private findChunkWithSpace(): number {
-    const lastChunkSize = this.chunkIds.at(-1)?.length ?? ROWS_PER_CHUNK;
-    return lastChunkSize < ROWS_PER_CHUNK ? this.chunkIds.length - 1 : this.chunkIds.length;
+  private async removeStoredKeys(): Promise<void> {
+    await this.storage.removeItem(`${this.prefix}position`);
+    await removeKeys(this.storage, await listKeys(this.storage, this.prefix));
   }
 
-  private indexRow(row: Attendee, chunkIndex: number): void {
-    if (!this.byId.has(row.id)) {
-      (this.chunkIds[chunkIndex] ??= []).push(row.id);
-      this.chunkIndexById.set(row.id, chunkIndex);
+  private setRow(index: number, row: Attendee): void {
+    this.rows[index] = row;
+    this.indexById.set(row.id, index);
+    this.indexByPassCode.set(row.passCode, index);
+    for (const passCode of row.replacedPassCodes) {
+      this.indexByPassCode.set(passCode, index);
     }
-    this.byId.set(row.id, row);
-    this.idByPassCode.set(row.passCode, row.id);
-    row.replacedPassCodes.forEach(passCode => this.idByPassCode.set(passCode, row.id));
   }
 }

@@ -2,17 +2,19 @@ import type { Attendee, CheckIn, Schemas, User } from '../api/types';
 import { hasAttended, isCancelled } from './attendees';
 import { isUndecided, type PendingOp, type ScanOperation } from './operations';
 
-export interface AttendeeIndex {
-  byId: ReadonlyMap<string, Attendee>;
+/** The server's rows. A row keeps its index, and new rows are appended. */
+export interface AttendeeTable {
+  rows: readonly Attendee[];
+  indexById: ReadonlyMap<string, number>;
   /** Current and replaced pass codes. */
-  idByPassCode: ReadonlyMap<string, string>;
+  indexByPassCode: ReadonlyMap<string, number>;
 }
 
 /** What the phone knows about an event's attendees: the server's rows with its queue applied. */
 export interface AttendeeSnapshot {
   /** Includes deleted attendees, whose passes must scan as cancelled. */
   attendees: readonly Attendee[];
-  byId: ReadonlyMap<string, Attendee>;
+  findById(id: string | undefined): Attendee | undefined;
   findByPassCode(passCode: string): Attendee | undefined;
   /** The attendee that each queued operation concerns, by operation id. */
   attendeeIdByOperation: ReadonlyMap<string, string>;
@@ -24,16 +26,32 @@ export interface Author {
 }
 
 export function projectOperations(
-  rows: AttendeeIndex,
+  table: AttendeeTable,
   operations: readonly PendingOp[],
   author: Author,
 ): AttendeeSnapshot {
-  const byId = new Map(rows.byId);
-  const idByNewPassCode = new Map<string, string>();
+  const attendees = table.rows.slice();
+  const storedRowCount = attendees.length;
+  const queuedIndexById = new Map<string, number>();
+  const queuedIndexByPassCode = new Map<string, number>();
   const attendeeIdByOperation = new Map<string, string>();
 
+  /** The table keeps growing, and the indexes of its later rows mean nothing in this snapshot. */
+  function checkStoredIndex(index: number | undefined): number | undefined {
+    return index !== undefined && index < storedRowCount ? index : undefined;
+  }
+
+  function findIndex(id: string): number | undefined {
+    return checkStoredIndex(table.indexById.get(id)) ?? queuedIndexById.get(id);
+  }
+
+  function findById(id = ''): Attendee | undefined {
+    return attendees[findIndex(id) ?? -1];
+  }
+
   function findByPassCode(passCode: string): Attendee | undefined {
-    return byId.get(rows.idByPassCode.get(passCode) ?? idByNewPassCode.get(passCode) ?? '');
+    const storedIndex = checkStoredIndex(table.indexByPassCode.get(passCode));
+    return attendees[storedIndex ?? queuedIndexByPassCode.get(passCode) ?? -1];
   }
 
   function applyOperation(operation: PendingOp): Attendee | undefined {
@@ -44,7 +62,7 @@ export function projectOperations(
       }
       case 'walk_in': {
         const { attendee: fields, admitted, reason } = operation.payload;
-        const stored = byId.get(fields.id);
+        const stored = findById(fields.id);
         if (!admitted && reason !== 'unpaid') {
           return stored && { ...stored, deletedAt: operation.createdAt };
         }
@@ -53,15 +71,15 @@ export function projectOperations(
       }
       case 'undo_check_in': {
         const { checkInIds } = operation.payload;
-        const attendee = byId.get(operation.attendeeId ?? '');
+        const attendee = findById(operation.attendeeId);
         return attendee && undoCheckIns(attendee, checkInIds, operation.createdAt, author);
       }
       case 'create_attendee': {
         const fields = operation.payload.attendee;
-        return byId.get(fields.id) ?? buildAttendee(fields, operation, 'manual');
+        return findById(fields.id) ?? buildAttendee(fields, operation, 'manual');
       }
       case 'update_attendee': {
-        const attendee = byId.get(operation.payload.attendeeId);
+        const attendee = findById(operation.payload.attendeeId);
         return attendee && applyChanges(attendee, operation.payload.changes, operation);
       }
       default:
@@ -72,12 +90,14 @@ export function projectOperations(
   for (const operation of operations) {
     const attendee = isUndecided(operation) ? undefined : applyOperation(operation);
     if (attendee) {
-      byId.set(attendee.id, attendee);
-      idByNewPassCode.set(attendee.passCode, attendee.id);
+      const index = findIndex(attendee.id) ?? attendees.length;
+      attendees[index] = attendee;
+      queuedIndexById.set(attendee.id, index);
+      queuedIndexByPassCode.set(attendee.passCode, index);
       attendeeIdByOperation.set(operation.id, attendee.id);
     }
   }
-  return { attendees: [...byId.values()], byId, findByPassCode, attendeeIdByOperation };
+  return { attendees, findById, findByPassCode, attendeeIdByOperation };
 }
 
 function buildAttendee(

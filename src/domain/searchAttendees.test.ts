@@ -12,15 +12,11 @@ const ATTENDEES = [
   { firstName: '小明', lastName: '王' },
 ].map(fields => buildAttendee(event, fields));
 
-function buildIndex(attendees: Attendee[], previousIndex?: ReturnType<typeof buildSearchIndex>) {
-  return buildSearchIndex(new Map(attendees.map(item => [item.id, item])), previousIndex);
-}
-
 function listFirstNames(attendees: Attendee[]): string[] {
   return attendees.map(({ firstName }) => firstName);
 }
 
-const index = buildIndex(ATTENDEES);
+const index = buildSearchIndex(ATTENDEES);
 
 test.each([
   ['without accents', 'lukasz dvorak', 'Łukasz'],
@@ -63,12 +59,12 @@ test('drops a deleted attendee from a reused index', () => {
   const attendees = ATTENDEES.map(item =>
     item.firstName === 'John' ? { ...item, deletedAt: getIsoTime() } : item,
   );
-  expect(searchAttendees(buildIndex(attendees, index), 'john')).toEqual([]);
+  expect(searchAttendees(buildSearchIndex(attendees, index), 'john')).toEqual([]);
 });
 
 test('moves a renamed attendee in a reused index', () => {
   const attendees = ATTENDEES.map(item =>
     item.firstName === 'Zoë' ? { ...item, firstName: 'Aaron' } : item,
   );
-  expect(buildIndex(attendees, index)[0]?.attendee.firstName).toBe('Aaron');
+  expect(buildSearchIndex(attendees, index)[0]?.attendee.firstName).toBe('Aaron');
 });

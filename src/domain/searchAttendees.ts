@@ -45,6 +45,8 @@ function getSearchText(attendee: Attendee): string {
 
 export interface SearchEntry {
   attendee: Attendee;
+  /** The attendee's index in the list that was indexed. */
+  rowIndex: number;
   text: string;
 }
 
@@ -53,28 +55,28 @@ export interface SearchEntry {
  * so the order of `previousIndex` is reused while it is still right.
  */
 export function buildSearchIndex(
-  attendeesById: ReadonlyMap<string, Attendee>,
+  attendees: readonly Attendee[],
   previousIndex: readonly SearchEntry[] = [],
 ): SearchEntry[] {
-  const unplacedAttendees = new Map(attendeesById);
   const entries: SearchEntry[] = [];
+  const isIndexed = new Array<boolean>(attendees.length).fill(false);
   for (const entry of previousIndex) {
-    const attendee = unplacedAttendees.get(entry.attendee.id);
+    const attendee = attendees[entry.rowIndex];
     if (attendee === entry.attendee) {
       entries.push(entry);
-      unplacedAttendees.delete(attendee.id);
+      isIndexed[entry.rowIndex] = true;
     } else if (attendee?.deletedAt === null && getSearchText(attendee) === entry.text) {
-      entries.push({ attendee, text: entry.text });
-      unplacedAttendees.delete(attendee.id);
+      entries.push({ ...entry, attendee });
+      isIndexed[entry.rowIndex] = true;
     }
   }
-  const placedCount = entries.length;
-  for (const attendee of unplacedAttendees.values()) {
-    if (attendee.deletedAt === null) {
-      entries.push({ attendee, text: getSearchText(attendee) });
+  const reusedCount = entries.length;
+  attendees.forEach((attendee, rowIndex) => {
+    if (!isIndexed[rowIndex] && attendee.deletedAt === null) {
+      entries.push({ attendee, rowIndex, text: getSearchText(attendee) });
     }
-  }
-  return entries.length > placedCount ? entries.sort(compareEntries) : entries;
+  });
+  return entries.length > reusedCount ? entries.sort(compareEntries) : entries;
 }
 
 /** Returns the attendees whose name, company, email or phone contains every word of `query`. */

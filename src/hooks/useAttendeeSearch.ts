@@ -21,9 +21,9 @@ interface AttendeeSearch {
 
 /** Searches the open event's cached attendees. */
 export function useAttendeeSearch(query: string): AttendeeSearch {
-  const { byId } = useAttendeeSnapshot();
+  const { attendees } = useAttendeeSnapshot();
   const previousIndex = useRef<SearchEntry[]>([]);
-  const index = useMemo(() => buildSearchIndex(byId, previousIndex.current), [byId]);
+  const index = useMemo(() => buildSearchIndex(attendees, previousIndex.current), [attendees]);
   const [settledQuery, setSettledQuery] = useState(query);
 
   useEffect(() => {

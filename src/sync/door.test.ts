@@ -169,7 +169,7 @@ describe('offline', () => {
     failWriteAfter(0);
 
     await expect(phone.scanPass(attendee)).rejects.toThrow('The disk is full.');
-    expect(isCheckedIn(phone.snapshot.byId.get(attendee.id)!)).toBe(false);
+    expect(isCheckedIn(phone.snapshot.findById(attendee.id)!)).toBe(false);
   });
 
   test('a restart without a network keeps the list and the admissions', async () => {
@@ -186,7 +186,7 @@ describe('offline', () => {
     phone.goOffline();
 
     await undoCheckIns(phone.engine, attendee, [id]);
-    expect(phone.snapshot.byId.get(attendee.id)?.checkIns).toMatchObject([
+    expect(phone.snapshot.findById(attendee.id)?.checkIns).toMatchObject([
       { undoneByName: 'Maya' },
     ]);
     await phone.goOnline();
@@ -203,7 +203,7 @@ describe('offline', () => {
     await undoCheckIns(phone.engine, invitee, [id]);
 
     expect(admitted?.status).toBe('registered');
-    expect(phone.snapshot.byId.get(invitee.id)?.status).toBe('invited');
+    expect(phone.snapshot.findById(invitee.id)?.status).toBe('invited');
   });
 
   test('a phone whose clock is an hour slow records the time of the server', async () => {
@@ -271,7 +271,7 @@ describe('attendee changes while offline', () => {
       firstName: 'Mei',
     });
 
-    await phone.scanPass(phone.snapshot.byId.get(attendeeId)!);
+    await phone.scanPass(phone.snapshot.findById(attendeeId)!);
     await phone.goOnline();
 
     expect(isCheckedIn(server.attendees.get(attendeeId)!)).toBe(true);
@@ -295,6 +295,6 @@ describe('attendee changes while offline', () => {
 
     await editAttendee(phone.engine, event, attendee, { ticketTypeId });
 
-    expect(phone.snapshot.byId.get(attendee.id)?.ticketTypeId).toBe(ticketTypeId);
+    expect(phone.snapshot.findById(attendee.id)?.ticketTypeId).toBe(ticketTypeId);
   });
 });

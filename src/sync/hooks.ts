@@ -12,7 +12,7 @@ import { useSyncEngine } from './SyncEngineContext';
 
 const EMPTY_SNAPSHOT: AttendeeSnapshot = {
   attendees: [],
-  byId: new Map(),
+  findById: () => undefined,
   findByPassCode: () => undefined,
   attendeeIdByOperation: new Map(),
 };

@@ -31,7 +31,7 @@ import { useAttendeeCommands } from './useAttendeeCommands';
 
 export function AttendeeDetailScreen({ route }: EventScreenProps<'AttendeeDetail'>) {
   const { t } = useTranslation();
-  const attendee = useAttendeeSnapshot().byId.get(route.params.attendeeId);
+  const attendee = useAttendeeSnapshot().findById(route.params.attendeeId);
   const isListComplete = useIsListComplete();
   if (attendee) {
     return <AttendeeDetail attendee={attendee} />;

@@ -27,7 +27,7 @@ import {
 
 export function AttendeeFormScreen({ route }: EventScreenProps<'AttendeeForm'>) {
   const attendeeId = route.params?.attendeeId;
-  const attendee = useAttendeeSnapshot().byId.get(attendeeId ?? '');
+  const attendee = useAttendeeSnapshot().findById(attendeeId);
   if (attendeeId && attendee?.deletedAt !== null) {
     return (
       <Screen title={t('attendees.editTitle')}>

@@ -28,7 +28,7 @@ export function BadgeScreen({ route }: EventScreenProps<'Badge'>) {
   const event = useEvent();
   const snapshot = useAttendeeSnapshot();
   const isOnline = useIsOnline();
-  const attendee = snapshot.byId.get(route.params.attendeeId);
+  const attendee = snapshot.findById(route.params.attendeeId);
 
   let state: ReactNode;
   if (!attendee || attendee.deletedAt) {

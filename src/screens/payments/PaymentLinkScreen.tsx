@@ -28,7 +28,7 @@ import { PaymentLinkCard } from './PaymentLinkCard';
 /** It follows the attendee's cached row, so a payment shows as soon as the change feed has it. */
 export function PaymentLinkScreen({ route }: EventScreenProps<'PaymentLink'>) {
   const { t } = useTranslation();
-  const attendee = useAttendeeSnapshot().byId.get(route.params.attendeeId);
+  const attendee = useAttendeeSnapshot().findById(route.params.attendeeId);
 
   if (!attendee || attendee.deletedAt) {
     return (

@@ -93,12 +93,12 @@ function useOperationText(operation: PendingOp): { title: string; subtitle: stri
   const { t } = useTranslation();
   const openEvent = useEvent();
   const event = useEvents().data?.find(({ id }) => id === operation.eventId);
-  const { byId, attendeeIdByOperation } = useAttendeeSnapshot();
+  const { findById, attendeeIdByOperation } = useAttendeeSnapshot();
 
   const person =
     operation.type === 'walk_in' || operation.type === 'create_attendee'
       ? operation.payload.attendee
-      : byId.get(attendeeIdByOperation.get(operation.id) ?? '');
+      : findById(attendeeIdByOperation.get(operation.id));
   const kind = t(`syncStatus.operation.${getOperationKind(operation)}`);
   const time = formatRecentTime(operation.createdAt, event?.timeZone);
   const eventName =

@@ -35,7 +35,7 @@ interface WalkInResultProps {
 export function WalkInResult({ decision, onDecide, onClose }: WalkInResultProps) {
   const { t } = useTranslation();
   const content = describeDecision(decision, useScanContext());
-  const attendee = useAttendeeSnapshot().byId.get(decision.attendee?.id ?? '');
+  const attendee = useAttendeeSnapshot().findById(decision.attendee?.id);
 
   if (!attendee || attendee.deletedAt) {
     const isFull = decision.reason === 'capacity_full';
