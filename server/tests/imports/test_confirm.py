@@ -30,6 +30,11 @@ def vip(event):
     )
 
 
+@pytest.fixture
+def stream(event):
+    return event.ticket_types.create(name="Stream", attendance_mode="virtual", position=1)
+
+
 def list_values(event, field):
     return list(event.attendees.order_by("first_name", "last_name").values_list(field, flat=True))
 
@@ -128,6 +133,26 @@ def test_ticket_name_matches_despite_how_it_was_typed(event, owner_client, vip, 
     result = preview_import(owner_client, event, f"Name,Email,Ticket\nAda,ada@example.org,{name}")
 
     assert (result["rows"][0]["ticketTypeId"] == str(vip.id)) == is_vip
+
+
+@pytest.mark.parametrize(
+    ("name", "is_virtual"),
+    [("Virtual", True), ("Live-stream pass", True), ("In-person + online", False), ("Day", False)],
+)
+def test_unknown_ticket_name_matches_by_its_attendance_mode(
+    event, owner_client, stream, name, is_virtual
+):
+    result = preview_import(owner_client, event, f"Name,Email,Ticket\nAda,ada@example.org,{name}")
+
+    assert (result["rows"][0]["ticketTypeId"] == str(stream.id)) == is_virtual
+
+
+def test_exact_ticket_name_overrides_the_attendance_mode(event, owner_client, stream):
+    replay = event.ticket_types.create(name="Online replay", attendance_mode="virtual", position=2)
+
+    confirm_import(owner_client, event, "Name,Email,Ticket\nAda,ada@example.org,online replay")
+
+    assert list_values(event, "ticket_type") == [replay.id]
 
 
 def test_ticket_type_mapping_overrides_the_names(event, owner_client, vip):

@@ -5,11 +5,17 @@ from dataclasses import dataclass, replace
 from uuid import UUID
 
 from turnout.core.errors import InvalidFieldError
-from turnout.events.models import Event, TicketType
+from turnout.events.models import AttendanceMode, Event, TicketType
 from turnout.imports.columns import Column, match_columns
 from turnout.imports.rows import ImportRow, RowParser
 from turnout.imports.tables import Table, read_table
-from turnout.imports.vocabulary import ImportField, get_ticket_key
+from turnout.imports.vocabulary import (
+    IN_PERSON_TICKET_PATTERN,
+    VIRTUAL_TICKET_PATTERN,
+    ImportField,
+    get_ticket_key,
+    normalize_text,
+)
 
 SAMPLE_ROW_COUNT = 50
 
@@ -45,21 +51,45 @@ def parse_upload(
     parser = RowParser(columns, country_code=event.country_code)
 
     ticket_types = {ticket_type.id: ticket_type for ticket_type in event.ticket_types.all()}
-    ids_by_name = {item.name: item.id for item in ticket_types.values()}
+    rows = [parser.parse_row(record) for record in table.rows]
+    default_ticket_type = _get_ticket_type(
+        ticket_types,
+        default_ticket_type_id or next(iter(ticket_types)),
+        field="defaultTicketTypeId",
+    )
+    # A later entry overrides an earlier one.
+    name_id_pairs = [
+        *_match_names_by_mode(rows, [default_ticket_type, *ticket_types.values()]).items(),
+        *((item.name, item.id) for item in ticket_types.values()),
+        *(ticket_type_mapping or {}).items(),
+    ]
     return Upload(
         table=table,
         columns=columns,
-        rows=[parser.parse_row(record) for record in table.rows],
+        rows=rows,
         ticket_types_by_name={
             get_ticket_key(name): _get_ticket_type(ticket_types, type_id, field="ticketTypeMapping")
-            for name, type_id in (*ids_by_name.items(), *(ticket_type_mapping or {}).items())
+            for name, type_id in name_id_pairs
         },
-        default_ticket_type=_get_ticket_type(
-            ticket_types,
-            default_ticket_type_id or next(iter(ticket_types)),
-            field="defaultTicketTypeId",
-        ),
+        default_ticket_type=default_ticket_type,
     )
+
+
+def _match_names_by_mode(rows: list[ImportRow], candidates: list[TicketType]) -> dict[str, UUID]:
+    """Map each ticket name that states an attendance mode to the first candidate of that mode."""
+    ids_by_mode = {item.attendance_mode: item.id for item in reversed(candidates)}
+    return {
+        name: ids_by_mode[mode]
+        for name in {row.ticket_name for row in rows}
+        if (mode := _detect_attendance_mode(name)) and mode in ids_by_mode
+    }
+
+
+def _detect_attendance_mode(ticket_name: str) -> AttendanceMode | None:
+    words = normalize_text(ticket_name)
+    if IN_PERSON_TICKET_PATTERN.search(words):
+        return AttendanceMode.IN_PERSON
+    return AttendanceMode.VIRTUAL if VIRTUAL_TICKET_PATTERN.search(words) else None
 
 
 def _apply_column_mapping(

@@ -93,6 +93,15 @@ CANCELLED_STATUS_PATTERN = re.compile(
     r"|annulee?|refusee?|remboursee?|cancelad[oa]|reembolsad[oa])\b"
 )
 
+# A ticket name with one of these words is for online attendance, unless it also names the venue.
+VIRTUAL_TICKET_PATTERN = re.compile(
+    r"\b(online|on line|virtual|virtuell?|virtuale|remote|remoto|live ?stream|stream(ing)?"
+    r"|webinar|en ligne|en linea)\b"
+)
+IN_PERSON_TICKET_PATTERN = re.compile(
+    r"\b(in ?person|on ?site|venue|physical|presencial|presentiel|vor ort)\b"
+)
+
 # What people and exports write in an email, phone or company cell that has no value.
 EMPTY_VALUES = frozenset(
     {"-", "--", "—", "–", "n/a", "#n/a", "na", "none", "null", "info requested"}
