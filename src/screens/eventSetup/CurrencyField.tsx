@@ -6,16 +6,15 @@ import { QueryView } from '../../components/QueryView';
 import { joinDetails } from '../../i18n/formatText';
 import type { EventValues } from './formValues';
 import { OptionList, SearchSheet } from './SearchSheet';
+import { useZoneCountryCode } from './useCountryCode';
 
 const FALLBACK_CURRENCY = 'USD';
 
 /** Returns the chosen currency, or else that of the event's country or time zone. */
 export function useCurrency({ currency, countryCode, timeZone }: EventValues): string {
   const options = useSetupOptions().data;
-  const zone = options?.timeZones.find(({ name, aliases }) =>
-    [name, ...aliases].includes(timeZone),
-  );
-  const country = countryCode || (zone?.countryCode ?? '');
+  const zoneCountryCode = useZoneCountryCode(timeZone);
+  const country = countryCode || zoneCountryCode;
   const localCurrency = options?.currencies.find(item => item.countryCodes.includes(country));
   return currency || (localCurrency?.code ?? FALLBACK_CURRENCY);
 }

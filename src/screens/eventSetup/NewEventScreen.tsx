@@ -13,6 +13,7 @@ import {
   convertValuesToInput,
   type EventValues,
 } from './formValues';
+import { useCountryCode } from './useCountryCode';
 
 export function NewEventScreen() {
   const { t } = useTranslation();
@@ -33,17 +34,18 @@ export function DuplicateEventScreen() {
 function DraftCreation({ title, buildValues }: { title: string; buildValues(): EventValues }) {
   const navigation = useNavigation();
   const [initialValues] = useState(buildValues);
-  const form = useForm({
+  const form = useForm<EventValues>({
     initialValues,
     schema: buildEventSchema({ isPublished: false }),
     onSubmit: async values => {
-      const event = await createEvent(convertValuesToInput(values));
+      const event = await createEvent(convertValuesToInput({ ...values, countryCode }));
       allowLeaving();
       // Inside an event's stack, the new event replaces that whole stack.
       const rootNavigation = navigation.getParent() ?? navigation;
       rootNavigation.dispatch(StackActions.replace('Event', { eventId: event.id }));
     },
   });
+  const countryCode = useCountryCode(form.values);
   const { allowLeaving } = useDiscardGuard(form.dirty);
   return <EventForm form={form} title={title} isDraft />;
 }

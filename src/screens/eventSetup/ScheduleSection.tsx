@@ -12,12 +12,14 @@ import type { SectionProps } from './EventForm';
 import { FormSection } from './FormSection';
 import { type EventValues, moveStart } from './formValues';
 import { TimeZoneField } from './TimeZoneField';
+import { useCountryCode } from './useCountryCode';
 
 const MAX_LISTED_HOLIDAYS = 5;
 
 export function ScheduleSection({ form }: SectionProps) {
   const { t } = useTranslation();
   const { values } = form;
+  const countryCode = useCountryCode(values);
   const start = convertToInstant(values.startsAt, values.timeZone);
   const phoneTime = formatDayAndTime(start);
   const isPhoneZone = phoneTime === formatDayAndTime(start, values.timeZone);
@@ -32,7 +34,7 @@ export function ScheduleSection({ form }: SectionProps) {
           form.setValues({
             ...values,
             timeZone: zone.name,
-            countryCode: values.countryCode || (zone.countryCode ?? ''),
+            countryCode: values.countryCode === '' ? (zone.countryCode ?? '') : values.countryCode,
           })
         }
       />
@@ -50,9 +52,9 @@ export function ScheduleSection({ form }: SectionProps) {
         onChange={endsAt => form.setFieldValue('endsAt', endsAt)}
       />
       <CountryField
-        value={values.countryCode}
+        value={countryCode}
         error={getFieldError(form, 'countryCode')}
-        onChange={countryCode => form.setFieldValue('countryCode', countryCode)}
+        onChange={code => form.setFieldValue('countryCode', code)}
       />
       <HolidayWarning values={values} />
     </FormSection>
@@ -62,7 +64,7 @@ export function ScheduleSection({ form }: SectionProps) {
 function HolidayWarning({ values }: { values: EventValues }) {
   const { t } = useTranslation();
   const { data: holidays } = useHolidays({
-    countryCode: values.countryCode,
+    countryCode: useCountryCode(values),
     firstDay: values.startsAt.slice(0, 10),
     // An event that ends at midnight has no part in the day that then begins.
     lastDay: subMinutes(`${values.endsAt}:00Z`, 1).toISOString().slice(0, 10),

@@ -67,6 +67,23 @@ test('a time zone is found by its legacy name', async () => {
   expect(server.listBodies('post /events')).toMatchObject([{ timeZone: 'Asia/Kolkata' }]);
 });
 
+test('a new event takes the country of the phone’s time zone', async () => {
+  const phoneZone = {
+    name: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    countryCode: 'PT',
+    countryName: 'Portugal',
+    genericName: 'Western European Time',
+    aliases: [],
+  };
+  server.addRoute('get', '/setup-options', () => ({ timeZones: [phoneZone], currencies: [] }));
+  await openNewEvent();
+  await screen.findByRole('button', { name: 'Country: Portugal' });
+
+  await pressButton('Save draft');
+
+  expect(server.listBodies('post /events')).toMatchObject([{ countryCode: 'PT' }]);
+});
+
 test('a price shows the note about recording payments when no provider exists', async () => {
   server.addRoute('get', '/payments/settings', () => ({ isProviderConfigured: false }));
   await openNewEvent();

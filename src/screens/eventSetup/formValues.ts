@@ -30,7 +30,8 @@ export interface EventValues {
   venueName: string;
   venueAddress: string;
   pin: Coordinates | null;
-  countryCode: string;
+  /** Null follows the country of `timeZone`. */
+  countryCode: string | null;
   virtualUrl: string;
   capacity: string;
   currency: string;
@@ -59,7 +60,7 @@ export function buildNewValues(): EventValues {
     venueName: '',
     venueAddress: '',
     pin: null,
-    countryCode: '',
+    countryCode: null,
     virtualUrl: '',
     capacity: '',
     currency: '',
