@@ -29,8 +29,6 @@ STORAGES = {
     "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
 }
 STATIC_ROOT = None  # type: ignore[assignment]
-SERVESTATIC_USE_FINDERS = True
-SERVESTATIC_USE_STATIC_ROOT = False
 
 # Files that development creates: uploads, throwaway signing keys and the fakes' records.
 DEV_STATE_DIRECTORY = Path(__file__).parent / ".state"

@@ -13,7 +13,6 @@ STORAGES = {
     "default": {"BACKEND": "django.core.files.storage.InMemoryStorage"},
     "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
 }
-SERVESTATIC_USE_FINDERS = False
 REST_FRAMEWORK = {
     **REST_FRAMEWORK,
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
@@ -24,4 +23,3 @@ PAYMENT_PROVIDER = "tests.fakes.payments.FakePaymentProvider"
 SMS_SENDER = "tests.fakes.sms.FakeSmsSender"
 SIGNAGE_FEED = "tests.fakes.signage.FakeSignageFeed"
 CRM_EXPORT = "tests.fakes.crm.FakeCrmExport"
-SERVESTATIC_USE_STATIC_ROOT = False

@@ -2,12 +2,12 @@ REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["turnout.accounts.authentication.BearerAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["turnout.core.parsers.SnakeCaseJSONParser"],
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["turnout.core.renderers.CamelCaseJSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "DEFAULT_THROTTLE_CLASSES": ["rest_framework.throttling.UserRateThrottle"],
     "DEFAULT_THROTTLE_RATES": {"user": "200/second"},
     "EXCEPTION_HANDLER": "turnout.core.exception_handler.handle_exception",
-    # An error message can echo a lone surrogate, which only an escaped form can encode.
+    # For the fallback of `core/renderers.py`.
     "UNICODE_JSON": False,
     "URL_FORMAT_OVERRIDE": None,
 }

@@ -24,7 +24,6 @@ INSTALLED_APPS = [
     "rest_framework",
     "drf_spectacular",
     "lucide",
-    "servestatic",
     "turnout.core",
     "turnout.accounts",
     "turnout.events",
@@ -50,7 +49,7 @@ INSTALLED_APPS = [
 
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
-    "servestatic.middleware.ServeStaticMiddleware",
+    "whitenoise.middleware.WhiteNoiseMiddleware",
     "django.middleware.gzip.GZipMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
@@ -65,6 +64,8 @@ TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP
 
 DATABASES = {"default": env.db("DATABASE_URL")}
 DATABASES["default"].update(CONN_MAX_AGE=None, CONN_HEALTH_CHECKS=True)
+# Applies only to the cursors of `core/prepared_statements.py`.
+DATABASES["default"].setdefault("OPTIONS", {})["prepare_threshold"] = 0
 # Each thread of a web process serves one request at a time and keeps one connection.
 WEB_THREAD_COUNT: int = env.int("WEB_THREAD_COUNT", default=8)
 
@@ -83,7 +84,7 @@ STATIC_ROOT = BASE_DIR / "staticfiles"
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
 STORAGES = {
     "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"},
-    "staticfiles": {"BACKEND": "servestatic.storage.CompressedManifestStaticFilesStorage"},
+    "staticfiles": {"BACKEND": "whitenoise.storage.CompressedManifestStaticFilesStorage"},
 }
 
 # A 10 MB import file is 13.4 MB in base64.

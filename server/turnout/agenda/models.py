@@ -2,6 +2,7 @@ from django.db import models
 from django.db.models import F, Q
 from django.urls import reverse
 from django.utils import timezone
+from django.utils.functional import cached_property
 
 from turnout.core.models import UUIDModel
 from turnout.events.models import Event, Membership
@@ -47,6 +48,11 @@ class Session(UUIDModel):
                 condition=Q(ends_at__gt=F("starts_at")), name="session_ends_after_start"
             )
         ]
+
+    @cached_property
+    def speaker_list(self) -> list[Speaker]:
+        """`list_sessions` prefetches into this, which spares a queryset for each session."""
+        return list(self.speakers.all())
 
 
 class Announcement(UUIDModel):

@@ -1,6 +1,8 @@
 import math
 from datetime import datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from django.core.files.storage import default_storage
 from django.http import Http404, HttpRequest, HttpResponse
@@ -16,18 +18,27 @@ from turnout.portal.base_views import AttendeeView
 MAX_PAGE_AGE = timedelta(days=1)
 
 
+class SessionCard(NamedTuple):
+    """A session with its times formatted here, since the template's date filter is slow."""
+
+    session: Session
+    day: str
+    time_range: str
+    is_over: bool
+    is_now: bool
+
+
 class AgendaPageView(AttendeeView):
     def get(self, request: HttpRequest) -> HttpResponse:
         agenda = get_agenda(self.event)
         now = timezone.now()
-        with timezone.override(self.event.zone):
-            return self.render_page(
-                "agenda/page.html",
-                agenda=agenda,
-                now=now,
-                zone_name=format_zone_name(self.event.time_zone),
-                stale_in_seconds=_get_seconds_until_stale(agenda.sessions, now),
-            )
+        return self.render_page(
+            "agenda/page.html",
+            agenda=agenda,
+            cards=[_build_card(session, self.event.zone, now) for session in agenda.sessions],
+            zone_name=format_zone_name(self.event.time_zone),
+            stale_in_seconds=_get_seconds_until_stale(agenda.sessions, now),
+        )
 
 
 class LatestAnnouncementView(AttendeeView):
@@ -49,6 +60,18 @@ class SpeakerPhotoView(View):
             raise Http404 from None
         headers = {"Cache-Control": "private, max-age=31536000, immutable"}
         return HttpResponse(content, content_type="image/jpeg", headers=headers)
+
+
+def _build_card(session: Session, zone: ZoneInfo, now: datetime) -> SessionCard:
+    start, end = session.starts_at.astimezone(zone), session.ends_at.astimezone(zone)
+    end_text = f"{end:%H:%M}" if end.date() == start.date() else f"{end:%a %H:%M}"
+    return SessionCard(
+        session=session,
+        day=f"{start:%A} {start.day} {start:%B}",
+        time_range=f"{start:%H:%M} – {end_text}",
+        is_over=session.ends_at <= now,
+        is_now=session.starts_at <= now < session.ends_at,
+    )
 
 
 def _get_seconds_until_stale(sessions: list[Session], now: datetime) -> int:

@@ -1,7 +1,7 @@
 from typing import NamedTuple, TypeVar
 from uuid import UUID
 
-from django.db.models import Manager, Model
+from django.db.models import Manager, Model, Prefetch
 from django.utils import timezone
 
 from turnout.agenda.models import Announcement, Session, Speaker
@@ -28,7 +28,7 @@ def get_agenda(event: Event) -> Agenda:
 
 
 def list_sessions(event: Event) -> list[Session]:
-    return list(event.sessions.prefetch_related("speakers"))
+    return list(event.sessions.prefetch_related(Prefetch("speakers", to_attr="speaker_list")))
 
 
 def find_current_announcement(event: Event) -> Announcement | None:

@@ -35,7 +35,7 @@ class SessionSerializer(Serializer):
     speaker_ids = serializers.SerializerMethodField()
 
     def get_speaker_ids(self, session: Session) -> list[str]:
-        return [str(speaker.id) for speaker in session.speakers.all()]
+        return [str(speaker.id) for speaker in session.speaker_list]
 
 
 class SpeakerInputSerializer(Serializer):

@@ -112,6 +112,14 @@ class Attendee(UUIDModel):
                 condition=Q(hold_expires_at__isnull=False),
                 name="attendee_hold",
             ),
+            models.Index(
+                fields=["event"], condition=~Q(replaced_pass_codes=[]), name="attendee_reissued"
+            ),
+            models.Index(
+                fields=["event"],
+                condition=Q(payment_status=PaymentStatus.PENDING),
+                name="attendee_unpaid",
+            ),
         ]
 
     @property

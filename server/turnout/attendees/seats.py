@@ -12,13 +12,18 @@ from turnout.events.models import AttendanceMode, Event, EventFormat, TicketType
 
 
 class SeatLedger:
-    """The seats taken at an event, counted on first use. Exact only under `lock_event`."""
+    """The seats taken at an event, counted when a limit applies. Exact only under `lock_event`."""
 
     def __init__(self, event: Event) -> None:
         self.event = event
+        self._unsaved_seats: Counter[tuple[UUID, str]] = Counter()
+
+    @property
+    def _taken_seats(self) -> Counter[tuple[UUID, str]]:
+        return self._stored_seats + self._unsaved_seats
 
     @cached_property
-    def _taken_seats(self) -> Counter[tuple[UUID, str]]:
+    def _stored_seats(self) -> Counter[tuple[UUID, str]]:
         """The counts by ticket type id and attendance mode, read in one query."""
         seat_holders = self.event.attendees.filter_seat_holders()
         groups = seat_holders.values_list("ticket_type_id", "ticket_type__attendance_mode")
@@ -49,11 +54,11 @@ class SeatLedger:
 
     def add_seat(self, ticket_type: TicketType) -> None:
         """Count a seat that is taken but not yet saved."""
-        self._taken_seats[ticket_type.id, ticket_type.attendance_mode] += 1
+        self._unsaved_seats[ticket_type.id, ticket_type.attendance_mode] += 1
 
     def remove_seat(self, ticket_type: TicketType) -> None:
         """Stop counting a seat that is released but not yet saved."""
-        self._taken_seats[ticket_type.id, ticket_type.attendance_mode] -= 1
+        self._unsaved_seats[ticket_type.id, ticket_type.attendance_mode] -= 1
 
     def _get_quota_left(self, ticket_type: TicketType) -> float:
         if ticket_type.quota is None:

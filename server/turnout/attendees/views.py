@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
-from rest_framework.renderers import JSONRenderer
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -17,6 +16,7 @@ from turnout.attendees.serializers import (
     NewAttendeeSerializer,
 )
 from turnout.core.exports import FileSerializer
+from turnout.core.renderers import JSONRenderer
 from turnout.core.serializers import validate_body, validate_query
 from turnout.events.base_views import EventView
 from turnout.events.models import OWNER_ROLES, TEAM_ROLES

@@ -6,13 +6,14 @@ from django.utils import timezone
 
 from turnout.attendees.models import Attendee, AttendeeStatus
 from turnout.attendees.seats import SeatLedger, assign_seat, release_seat
-from turnout.attendees.writes import stamp_attendees
 from turnout.checkins.decisions import derive_results
 from turnout.checkins.models import CheckIn, OnlineAttendance
+from turnout.core.bulk import upsert_instances
+from turnout.events.locking import advance_revision
 from turnout.events.models import Event
 
-MUTABLE_FIELDS = [
-    "attendee",
+MUTABLE_COLUMNS = [
+    "attendee_id",
     "admitted",
     "is_provisional",
     "took_seat",
@@ -21,9 +22,9 @@ MUTABLE_FIELDS = [
     "reason",
     "review_reason",
     "undone_at",
-    "undone_by",
+    "undone_by_id",
 ]
-SEAT_FIELDS = ["status", "seat_taken_at", "hold_expires_at", "revision", "updated_at"]
+SEAT_COLUMNS = ["status", "seat_taken_at", "hold_expires_at", "revision", "updated_at"]
 
 
 class CheckInBatch:
@@ -66,27 +67,20 @@ class CheckInBatch:
     def save(self) -> None:
         # The unique index is checked row by row, so demotions are written before promotions.
         check_ins = sorted(self._changed_check_ins.values(), key=lambda row: row.is_first_admission)
-        CheckIn.objects.bulk_create(
-            check_ins, update_conflicts=True, unique_fields=["id"], update_fields=MUTABLE_FIELDS
-        )
+        upsert_instances(CheckIn, check_ins, update_columns=MUTABLE_COLUMNS)
         if self._changed_attendee_ids:
             self._save_attendees()
 
     def _save_attendees(self) -> None:
         """Write each changed attendee once: a stamp alone, or the stamp with the new seat."""
-        revision = stamp_attendees(
-            event_id=self.event.id,
-            attendee_ids=self._changed_attendee_ids - self._reseated_attendees.keys(),
+        revision = advance_revision(
+            self.event.id, attendee_ids=self._changed_attendee_ids - self._reseated_attendees.keys()
         )
-        for attendee in self._reseated_attendees.values():
+        reseated_attendees = list(self._reseated_attendees.values())
+        for attendee in reseated_attendees:
             attendee.revision = revision
             attendee.updated_at = timezone.now()
-        Attendee.objects.bulk_create(
-            self._reseated_attendees.values(),
-            update_conflicts=True,
-            unique_fields=["id"],
-            update_fields=SEAT_FIELDS,
-        )
+        upsert_instances(Attendee, reseated_attendees, update_columns=SEAT_COLUMNS)
 
     def _index_check_in(self, check_in: CheckIn) -> None:
         self.check_ins_by_id[check_in.id] = check_in

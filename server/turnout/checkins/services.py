@@ -25,7 +25,10 @@ CURRENT_CODE_QUERY = CompiledModelQuery(
     SCANNED_ATTENDEES.filter(IsInList("pass_code", "pass_codes")), related="ticket_type"
 )
 REPLACED_CODE_QUERY = CompiledModelQuery(
-    SCANNED_ATTENDEES.filter(replaced_pass_codes__overlap=Argument("pass_codes")),
+    # The exclusion lets PostgreSQL read only the partial index of reissued passes.
+    SCANNED_ATTENDEES.exclude(replaced_pass_codes=[]).filter(
+        replaced_pass_codes__overlap=Argument("pass_codes")
+    ),
     related="ticket_type",
 )
 STORED_CHECK_INS_QUERY = CompiledModelQuery(

@@ -7,8 +7,9 @@ of a scan's time. Only the scan path and the change feed need this; other code u
 from functools import cached_property
 from typing import Any, Generic, TypeVar
 
-from django.db import connection
 from django.db.models import Expression, F, Field, Lookup, Model, QuerySet
+
+from turnout.core.prepared_statements import open_prepared_cursor
 
 ModelT = TypeVar("ModelT", bound=Model)
 
@@ -48,7 +49,7 @@ class CompiledQuery:
     def fetch_rows(self, **arguments: Any) -> list[tuple[Any, ...]]:
         sql, params = self._statement
         values = [arguments[item.name] if isinstance(item, Argument) else item for item in params]
-        with connection.cursor() as cursor:
+        with open_prepared_cursor() as cursor:
             cursor.execute(sql, values)
             return list(cursor.fetchall())
 

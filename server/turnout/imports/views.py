@@ -1,11 +1,11 @@
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
-from rest_framework.renderers import JSONRenderer
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from turnout.attendees.models import AttendeeStatus
+from turnout.core.renderers import JSONRenderer
 from turnout.core.serializers import validate_body
 from turnout.events.base_views import EventView
 from turnout.events.models import OWNER_ROLES

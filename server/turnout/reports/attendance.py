@@ -2,12 +2,16 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
-from django.db.models import Count, F, FilteredRelation, Q, QuerySet
+from django.db.models import Count, Q, QuerySet
+from django.db.models.functions import Coalesce
 
+from turnout.attendees.counts import annotate_attendance
 from turnout.attendees.models import Attendee, AttendeeSource
 from turnout.events.models import Event, TicketType
+from turnout.reports.buckets import MINUTE, TimeBin
 
 
 @dataclass(frozen=True)
@@ -32,6 +36,16 @@ class AttendanceCounts:
 
 
 @dataclass(frozen=True)
+class ArrivalGroup:
+    """The holders of one ticket type who arrived in the same minute."""
+
+    ticket_type_id: UUID
+    # Of the first admission, or else of first joining online. None for those who have not come.
+    minute: datetime | None
+    counts: AttendanceCounts
+
+
+@dataclass(frozen=True)
 class ModeAttendance:
     mode: str
     counts: AttendanceCounts
@@ -53,22 +67,14 @@ class Attendance:
 
 
 def annotate_seat_holders(event: Event) -> QuerySet[Attendee]:
-    """Return the seat holders with `admitted_at` and `joined_at`, each null if it did not occur."""
-    # Joins, and not the subqueries of `attendees.counts`, because the times are needed too.
-    is_first_admission = Q(check_ins__is_first_admission=True, check_ins__event=event)
-    return (
-        event.attendees.filter_seat_holders()
-        .annotate(admission=FilteredRelation("check_ins", condition=is_first_admission))
-        .annotate(
-            admitted_at=F("admission__scanned_at"), joined_at=F("online_attendance__joined_at")
-        )
-    )
+    return annotate_attendance(event.attendees.filter_seat_holders(), event_ids=[event.id])
 
 
-def measure_attendance(*, event: Event, ticket_types: Sequence[TicketType]) -> Attendance:
+def read_arrival_groups(event: Event) -> list[ArrivalGroup]:
+    """Count the seat holders once for both the attendance and the arrivals."""
     rows = (
         annotate_seat_holders(event)
-        .values_list("ticket_type_id")
+        .values_list("ticket_type_id", TimeBin(Coalesce("admitted_at", "joined_at"), MINUTE))
         .annotate(
             registered_count=Count("*"),
             at_venue_count=Count("admitted_at"),
@@ -76,10 +82,21 @@ def measure_attendance(*, event: Event, ticket_types: Sequence[TicketType]) -> A
             walk_in_count=Count("id", filter=Q(source=AttendeeSource.WALK_IN)),
         )
     )
-    counts_by_id = {ticket_type_id: AttendanceCounts(*counts) for ticket_type_id, *counts in rows}
+    return [
+        ArrivalGroup(ticket_type_id, minute, AttendanceCounts(*counts))
+        for ticket_type_id, minute, *counts in rows
+    ]
+
+
+def measure_attendance(
+    *, event: Event, ticket_types: Sequence[TicketType], groups: Sequence[ArrivalGroup]
+) -> Attendance:
     by_ticket_type = [
         TicketTypeAttendance(
-            item.id, item.name, item.attendance_mode, counts_by_id.get(item.id, AttendanceCounts())
+            ticket_type_id=item.id,
+            name=item.name,
+            mode=item.attendance_mode,
+            counts=_sum_counts([group for group in groups if group.ticket_type_id == item.id]),
         )
         for item in ticket_types
     ]
@@ -90,7 +107,7 @@ def measure_attendance(*, event: Event, ticket_types: Sequence[TicketType]) -> A
     return Attendance(_sum_counts(by_ticket_type), by_mode, by_ticket_type)
 
 
-def _sum_counts(rows: list[TicketTypeAttendance]) -> AttendanceCounts:
+def _sum_counts(rows: Sequence[ArrivalGroup | TicketTypeAttendance]) -> AttendanceCounts:
     return AttendanceCounts(
         registered_count=sum(row.counts.registered_count for row in rows),
         at_venue_count=sum(row.counts.at_venue_count for row in rows),

@@ -8,9 +8,10 @@ import math
 from bisect import bisect_right
 from collections.abc import Mapping, Sequence
 from datetime import UTC, datetime, timedelta
+from typing import Any
 from zoneinfo import ZoneInfo
 
-from django.db.models import DateTimeField, Func, Value
+from django.db.models import FloatField, Func, Value
 from django.db.models.expressions import Combinable
 
 MINUTE = timedelta(minutes=1)
@@ -23,11 +24,20 @@ WIDTHS = (5 * MINUTE, QUARTER_HOUR, 30 * MINUTE, HOUR, 3 * HOUR, 6 * HOUR, DAY)
 BIN_ORIGIN = datetime(1970, 1, 1, tzinfo=UTC)
 
 
-def build_bin_expression(instant: Combinable, width: timedelta) -> Func:
-    """Return SQL that rounds `instant` down to a multiple of `width`."""
-    return Func(
-        Value(width), instant, Value(BIN_ORIGIN), function="date_bin", output_field=DateTimeField()
-    )
+class TimeBin(Func):
+    """Rounds `instant` down to a multiple of `width`.
+
+    It travels as epoch seconds, because Django loads thousands of timestamps slowly.
+    """
+
+    template = "date_part('epoch', date_bin(%(expressions)s))"
+    output_field = FloatField()
+
+    def __init__(self, instant: Combinable, width: timedelta) -> None:
+        super().__init__(Value(width), instant, Value(BIN_ORIGIN))
+
+    def convert_value(self, value: float | None, *_: Any) -> datetime | None:
+        return None if value is None else datetime.fromtimestamp(value, UTC)
 
 
 def choose_width(*, span: timedelta, min_width: timedelta, max_count: int) -> timedelta:

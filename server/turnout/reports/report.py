@@ -6,7 +6,12 @@ from django.utils import timezone
 
 from turnout.checkins.models import CheckInResult
 from turnout.events.models import Event, TicketType
-from turnout.reports.attendance import Attendance, measure_attendance
+from turnout.reports.attendance import (
+    ArrivalGroup,
+    Attendance,
+    measure_attendance,
+    read_arrival_groups,
+)
 from turnout.reports.feedback import Nps, QuestionResult, measure_nps, summarize_questions
 from turnout.reports.leads import SponsorLeads, count_leads
 from turnout.reports.revenue import Revenue, measure_revenue
@@ -30,7 +35,9 @@ class Report:
 
     @cached_property
     def attendance(self) -> Attendance:
-        return measure_attendance(event=self.event, ticket_types=self._ticket_types)
+        return measure_attendance(
+            event=self.event, ticket_types=self._ticket_types, groups=self._arrival_groups
+        )
 
     @cached_property
     def registrations(self) -> Registrations:
@@ -38,7 +45,7 @@ class Report:
 
     @cached_property
     def arrivals(self) -> Arrivals:
-        return measure_arrivals(self.event)
+        return measure_arrivals(event=self.event, groups=self._arrival_groups)
 
     @cached_property
     def duplicate_scan_count(self) -> int:
@@ -64,3 +71,7 @@ class Report:
     @cached_property
     def _ticket_types(self) -> list[TicketType]:
         return list(self.event.ticket_types.all())
+
+    @cached_property
+    def _arrival_groups(self) -> list[ArrivalGroup]:
+        return read_arrival_groups(self.event)

@@ -1,5 +1,7 @@
 """Registrations and arrivals over time. Each seat holder counts at most once in each."""
 
+from collections import Counter
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from itertools import accumulate
@@ -9,12 +11,12 @@ from django.db.models import Count
 from django.db.models.functions import Coalesce
 
 from turnout.events.models import Event
-from turnout.reports.attendance import annotate_seat_holders
+from turnout.reports.attendance import ArrivalGroup
 from turnout.reports.buckets import (
     DAY,
     MINUTE,
     QUARTER_HOUR,
-    build_bin_expression,
+    TimeBin,
     choose_width,
     list_bucket_starts,
     sum_into_buckets,
@@ -61,7 +63,7 @@ class Arrivals:
 
 
 def measure_registrations(event: Event) -> Registrations:
-    time_bin = build_bin_expression(Coalesce("seat_taken_at", "created_at"), QUARTER_HOUR)
+    time_bin = TimeBin(Coalesce("seat_taken_at", "created_at"), QUARTER_HOUR)
     seat_holders = event.attendees.filter_seat_holders()
     counts = dict(seat_holders.values_list(time_bin).annotate(count=Count("*")))
     if not counts:
@@ -81,16 +83,13 @@ def measure_registrations(event: Event) -> Registrations:
     )
 
 
-def measure_arrivals(event: Event) -> Arrivals:
-    """Count each person at their first admission, or else when they first joined online."""
-    time_bin = build_bin_expression(Coalesce("admitted_at", "joined_at"), MINUTE)
-    rows = (
-        annotate_seat_holders(event)
-        .values_list(time_bin)
-        .annotate(count=Count("*"), at_venue_count=Count("admitted_at"))
-    )
-    counts = {minute: count for minute, count, _ in rows if minute}
-    venue_counts = {minute: count for minute, _, count in rows if minute}
+def measure_arrivals(*, event: Event, groups: Sequence[ArrivalGroup]) -> Arrivals:
+    counts: Counter[datetime] = Counter()
+    venue_counts: Counter[datetime] = Counter()
+    for group in groups:
+        if group.minute:
+            counts[group.minute] += group.counts.attended_count
+            venue_counts[group.minute] += group.counts.at_venue_count
     if not counts:
         return Arrivals()
 

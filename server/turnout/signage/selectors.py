@@ -50,6 +50,6 @@ def _describe_session(session: Session, photo_origin: str) -> dict[str, Any]:
                 "initials": speaker.initials,
                 "photoUrl": photo_origin + speaker.photo_url if speaker.photo_url else None,
             }
-            for speaker in session.speakers.all()
+            for speaker in session.speaker_list
         ],
     }

@@ -1,11 +1,11 @@
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
-from rest_framework.renderers import JSONRenderer
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from turnout.accounts.authentication import get_device_token, get_user
+from turnout.core.renderers import JSONRenderer
 from turnout.core.serializers import validate_body
 from turnout.sync.serializers import SyncResultSerializer, SyncSerializer
 from turnout.sync.services import apply_operations, record_device_sync

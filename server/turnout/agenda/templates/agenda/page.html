@@ -26,15 +26,16 @@
       </section>
     {% endif %}
 
-    {% regroup agenda.sessions by starts_at|date:"l j F" as days %}
-    {% for day, sessions in days %}
+    {% lucide "map-pin" aria_hidden="true" as room_icon %}
+    {% regroup cards by day as days %}
+    {% for day, day_cards in days %}
       <section class="stack">
         <header class="agenda-heading">
           <h2>{{ day }}</h2>
           <p class="secondary">{{ zone_name }}</p>
         </header>
         <ol class="stack agenda-list">
-          {% for session in sessions %}{% include "agenda/_session.html" %}{% endfor %}
+          {% for session, day, time_range, is_over, is_now in day_cards %}{% include "agenda/_session.html" %}{% endfor %}
         </ol>
       </section>
     {% empty %}
