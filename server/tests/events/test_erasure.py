@@ -17,6 +17,7 @@ from tests.factories import (
 )
 from tests.messaging.helpers import post_message, run_worker
 from turnout.attendees.models import Attendee, generate_pass_code
+from turnout.events.tasks import finish_erasures
 from turnout.sponsors.models import Lead, Sponsor
 
 
@@ -61,6 +62,17 @@ def test_no_table_keeps_a_trace_of_an_attendee(event, owner_client):
 
     dump = dump_database()
     assert [trace for trace in traces if trace in dump] == []
+
+
+def test_worker_finishes_an_interrupted_erasure(event):
+    create_attendee(event)
+    event.archived_at = event.erased_at = timezone.now()
+    event.save()
+    other_attendee = create_attendee(create_event(archived_at=timezone.now()))
+
+    finish_erasures()
+
+    assert Attendee.objects.get() == other_attendee
 
 
 def test_setup_stays(event, owner_client):

@@ -28,7 +28,8 @@ def get_agenda(event: Event) -> Agenda:
 
 
 def list_sessions(event: Event) -> list[Session]:
-    return list(event.sessions.prefetch_related(Prefetch("speakers", to_attr="speaker_list")))
+    speakers = Prefetch("speakers", to_attr="speaker_list")
+    return list(event.sessions.prefetch_related(speakers))  # type: ignore[no-redef]
 
 
 def find_current_announcement(event: Event) -> Announcement | None:

@@ -1,7 +1,7 @@
 """Querysets that are compiled to SQL once and then run with different arguments.
 
-Building and compiling a queryset costs several times as much as running it, which is about half
-of a scan's time. Only the scan path and the change feed need this; other code uses plain querysets.
+Building and compiling a queryset costs several times as much as running it. Only the scan path and
+the change feed need this; other code uses plain querysets.
 """
 
 from functools import cached_property

@@ -16,4 +16,4 @@ def open_prepared_cursor() -> CursorWrapper:
     cursor = psycopg.Cursor(connection.connection)
     # Binary timestamps and UUIDs load several times as fast as their text forms.
     cursor.format = psycopg.pq.Format.BINARY
-    return connection.make_cursor(cursor)
+    return CursorWrapper(cursor, connection)

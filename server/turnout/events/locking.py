@@ -6,6 +6,7 @@ a feed cursor never skips a row. Hold it for less than 500 ms, and make no netwo
 
 from collections.abc import Collection, Iterator
 from contextlib import contextmanager
+from typing import Any
 from uuid import UUID
 
 from django.db import transaction
@@ -45,7 +46,11 @@ def advance_revision(event_id: UUID, *, attendee_ids: Collection[UUID] = ()) -> 
     Requires `lock_event`. Every attendee write comes through here, so this is where an erased
     event refuses new data.
     """
-    parameters = {"event_id": event_id, "attendee_ids": list(attendee_ids), "now": timezone.now()}
+    parameters: dict[str, Any] = {
+        "event_id": event_id,
+        "attendee_ids": list(attendee_ids),
+        "now": timezone.now(),
+    }
     with open_prepared_cursor() as cursor:
         cursor.execute(ADVANCE_REVISION_SQL, parameters)
         row = cursor.fetchone()

@@ -1,9 +1,11 @@
 from django.db.models import F
 from django.db.models.functions import Least
+from django.utils import timezone
 
-from turnout.attendees.models import AttendeeQuerySet, PaymentStatus
+from turnout.attendees.models import Attendee, AttendeeQuerySet, PaymentStatus
 from turnout.attendees.pricing import update_payment_status
-from turnout.attendees.writes import save_attendee, stamp_attendees
+from turnout.attendees.writes import save_attendee
+from turnout.events.locking import advance_revision
 from turnout.events.models import Event, TicketType
 from turnout.messaging.passes import queue_pass_deliveries
 
@@ -14,14 +16,15 @@ def move_ticket_holders(*, event: Event, source_type: TicketType, target_type: T
     The attendees did not ask for the move, so each keeps their seat, also beyond capacity, and
     nobody owes more than before.
     """
-    attendee_ids = list(source_type.attendees.values_list("id", flat=True))
-    if not attendee_ids:
+    holders = Attendee.objects.filter(ticket_type=source_type)
+    if not holders.exists():
         return
-    stamp_attendees(event_id=event.id, attendee_ids=attendee_ids, ticket_type=target_type)
-    attendees = event.attendees.exclude_deleted().filter(id__in=attendee_ids)
-    _limit_amounts_due(attendees=attendees, price_cents=target_type.price_cents)
+    _limit_amounts_due(attendees=holders.exclude_deleted(), price_cents=target_type.price_cents)
     if source_type.attendance_mode != target_type.attendance_mode:
-        queue_pass_deliveries(event=event, attendees=attendees.filter_seat_holders())
+        queue_pass_deliveries(event=event, attendees=holders.filter_seat_holders().only("id"))
+    holders.update(
+        ticket_type=target_type, revision=advance_revision(event.id), updated_at=timezone.now()
+    )
 
 
 def _limit_amounts_due(*, attendees: AttendeeQuerySet, price_cents: int) -> None:
