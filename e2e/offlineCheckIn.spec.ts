@@ -90,6 +90,25 @@ test('the app restarts in airplane mode, keeps its queue and scans', async ({
   await expect(phone.getScanCard('duplicate')).toContainText('Already checked in');
 });
 
+test('a restart returns to the open scanner, with the hub and Events behind it', async ({
+  phone,
+  organizer,
+}) => {
+  const event = await organizer.createEvent();
+  const attendee = await organizer.addAttendee(event);
+  await phone.openScanner(organizer.email, event.name);
+  await phone.setAirplaneMode(true);
+
+  await phone.launch();
+  await phone.showQrCode(getQrPayload(attendee));
+
+  await expect(phone.getScanCard('accepted')).toContainText(attendee.firstName);
+  await phone.press('Close scanner');
+  await expect(phone.getButton('Sync status: 1 pending')).toBeVisible();
+  await phone.goBack();
+  await expect(phone.getButton(event.name)).toBeVisible();
+});
+
 test('an expired session keeps the queue, which is sent after signing in again', async ({
   phone,
   organizer,

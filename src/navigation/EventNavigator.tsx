@@ -12,6 +12,7 @@ import { SocketPushGateway } from '../push/SocketPushGateway';
 import { AgendaUpdater } from '../screens/agenda/AgendaUpdater';
 import { EventContext, EventSocketContext } from './EventContext';
 import { eventScreens } from './eventScreens';
+import { renderLazyScreen } from './LazyScreen';
 import type { RootScreenProps } from './types';
 import { useEventConnection } from './useEventConnection';
 
@@ -43,6 +44,7 @@ function EventStack({ event }: { event: Event }) {
           <Stack.Navigator
             initialRouteName={event.role === 'sponsor_rep' ? 'LeadScanner' : 'EventHub'}
             screenOptions={{ headerShown: false, freezeOnBlur: true }}
+            screenLayout={renderLazyScreen}
           >
             {Object.entries(eventScreens).map(([name, { component, roles }]) => (
               <Stack.Screen

@@ -83,7 +83,7 @@ function SyncScope({ engine, children }: { engine: SyncEngine; children: ReactNo
 
   useEffect(() => runWhileAuthorized(engine), [engine]);
 
-  // After a restart at the door, the list loads while the user finds the way to the scanner.
+  // The list loads while the user navigates to the scanner.
   useEffect(() => {
     if (liveEventId) {
       engine.state.loadCache(liveEventId).catch(showErrorToast);

@@ -10,11 +10,20 @@ interface Preferences {
   isPushEnabled: boolean;
   /** The stock in the printer that this phone uses. */
   badgeSize: BadgeSize;
+  /** The event whose scanner is open, which a restart returns to. */
+  scannerEventId: string | null;
 }
+
+const DEFAULT_PREFERENCES: Preferences = {
+  isScannerMuted: false,
+  isPushEnabled: false,
+  badgeSize: '4x3',
+  scannerEventId: null,
+};
 
 /** Settings of this phone, whoever is signed in. */
 export const usePreferencesStore = create<Preferences>()(
-  persist((): Preferences => ({ isScannerMuted: false, isPushEnabled: false, badgeSize: '4x3' }), {
+  persist(() => DEFAULT_PREFERENCES, {
     name: PREFERENCES_KEY,
     storage: createJSONStorage(() => deviceStorage),
   }),
