@@ -9,6 +9,8 @@ export const CODE_REREAD_DELAY_MS = 3_000;
 export const SYNC_INTERVAL_MS = 30_000;
 /** The shortest interval between two feed requests that socket events prompt. */
 export const MIN_PULL_INTERVAL_MS = 600;
+/** A phone's own scan prompts a read too, and its card must render first. */
+export const FIRST_PULL_DELAY_MS = 100;
 export const MIN_BACKOFF_MS = 2_000;
 export const MAX_BACKOFF_MS = 300_000;
 export const MAX_OPERATION_ATTEMPTS = 10;

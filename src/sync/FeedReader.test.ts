@@ -32,7 +32,7 @@ describe('the change feed', () => {
     expect(phone.snapshot.findById(newAttendee.id)).toEqual(newAttendee);
   });
 
-  test('is read at once for a socket event, and once more for a burst of them', async () => {
+  test('is read promptly for a socket event, and once more for a burst of them', async () => {
     server.requests.length = 0;
 
     for (let index = 0; index < 20; index++) {

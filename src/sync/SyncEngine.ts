@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { ApiError, hasErrorCode } from '../api/ApiError';
 import type { SyncTransport } from '../api/syncTransport';
 import type { Operation } from '../api/types';
-import { MIN_PULL_INTERVAL_MS, SYNC_INTERVAL_MS } from '../constants/timing';
+import { FIRST_PULL_DELAY_MS, MIN_PULL_INTERVAL_MS, SYNC_INTERVAL_MS } from '../constants/timing';
 import type { KeyValueStorage } from '../db/keyValueStorage';
 import { Mutex } from '../db/Mutex';
 import type { PendingOp } from '../domain/operations';
@@ -103,11 +103,11 @@ export class SyncEngine {
     }
   }
 
-  /** Reads the feed at once, and at most once per MIN_PULL_INTERVAL_MS while calls keep coming. */
+  /** Reads the feed promptly, and at most once per MIN_PULL_INTERVAL_MS while calls keep coming. */
   requestPull(): void {
     this.hasUnreadChanges = true;
     if (this.isRunning && this.pullTimer === undefined) {
-      this.schedulePull(0);
+      this.schedulePull(FIRST_PULL_DELAY_MS);
     }
   }
 
