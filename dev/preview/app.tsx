@@ -8,10 +8,15 @@ import { installAirplaneMode } from './airplaneMode';
 import './app.css';
 import { previewControls } from './controls';
 
-performance.mark('app-loaded');
 installAirplaneMode();
 window.preview = previewControls;
 
-createRoot(document.getElementById('root')!).render(
-  <App adapters={previewAdapters} serverUrl={API_URL} />,
-);
+// A phone has its fonts before the app's code runs.
+void Promise.all(
+  ['Inter Variable', 'Lucide'].map(name => document.fonts.load(`1em "${name}"`)),
+).then(() => {
+  performance.mark('app-loaded');
+  createRoot(document.getElementById('root')!).render(
+    <App adapters={previewAdapters} serverUrl={API_URL} />,
+  );
+});
