@@ -1,8 +1,7 @@
 import React from 'react';
 import { View } from 'react-native';
-import { colors } from '../constants/theme';
-import { type IconName, IconWell } from './Icon';
-import { ListRow } from './ListRow';
+import { ActionRow } from './ActionRow';
+import type { IconName } from './Icon';
 import { Sheet } from './Sheet';
 
 export interface SheetAction {
@@ -27,16 +26,10 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps) {
     <Sheet title={title} onClose={onClose}>
       <View>
         {actions.map((action, index) => (
-          <ListRow
+          <ActionRow
             key={action.label}
-            title={action.label}
-            titleColor={action.isDestructive ? colors.danger : undefined}
-            subtitle={action.description}
-            leading={
-              <IconWell name={action.icon} tone={action.isDestructive ? 'danger' : 'accent'} />
-            }
+            {...action}
             trailing={null}
-            isDisabled={action.isDisabled}
             isLast={index === actions.length - 1}
             onPress={() => {
               onClose();

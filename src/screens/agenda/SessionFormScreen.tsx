@@ -4,21 +4,19 @@ import { View } from 'react-native';
 import { object, string } from 'yup';
 import { saveSession, type Session, useAgenda } from '../../api/agenda';
 import type { Event } from '../../api/types';
-import { Button } from '../../components/Button';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { DateTimeField } from '../../components/form/DateTimeField';
 import { buildRequiredRule } from '../../components/form/rules';
 import { FormTextField } from '../../components/form/TextField';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { getFieldError, useForm } from '../../components/form/useForm';
-import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/toast';
 import { suggestSessionTimes, type TimeRange } from '../../domain/agenda';
 import { convertToInstant, convertToWallTime } from '../../domain/wallTime';
 import { formatZoneName } from '../../i18n/formatTime';
 import { useEvent } from '../../navigation/EventContext';
 import type { EventScreenProps } from '../../navigation/types';
-import { useIsOnline } from '../../stores/network';
+import { AgendaFormScreen } from './AgendaFormScreen';
 import { SessionWarnings } from './SessionWarnings';
 import { SpeakerPicker } from './SpeakerPicker';
 
@@ -41,7 +39,6 @@ export function SessionFormScreen({ navigation, route }: EventScreenProps<'Sessi
   const { sessionId, addedSpeakerId } = route.params;
   const { t } = useTranslation();
   const event = useEvent();
-  const isOnline = useIsOnline();
   const { sessions = [], speakers = [] } = useAgenda(event.id).data ?? {};
   const [initialValues] = useState(() => buildInitialValues(event, sessions, sessionId));
   const rooms = [...new Set(sessions.flatMap(({ room }) => room ?? []))];
@@ -98,19 +95,7 @@ export function SessionFormScreen({ navigation, route }: EventScreenProps<'Sessi
   }
 
   return (
-    <Screen
-      title={t(sessionId ? 'agenda.editSession' : 'agenda.newSession')}
-      isForm
-      offlineMessage={t('agenda.offlineForm')}
-      footer={
-        <Button
-          label={t('common.save')}
-          isLoading={form.isSubmitting}
-          isDisabled={!isOnline}
-          onPress={form.submitForm}
-        />
-      }
-    >
+    <AgendaFormScreen title={t(sessionId ? 'agenda.editSession' : 'agenda.newSession')} form={form}>
       <FormTextField form={form} name="title" label={t('agenda.sessionTitle')} maxLength={120} />
       <DateTimeField label={t('agenda.starts')} value={form.values.startsAt} onChange={moveStart} />
       <DateTimeField
@@ -160,6 +145,6 @@ export function SessionFormScreen({ navigation, route }: EventScreenProps<'Sessi
         maxLength={1000}
         multiline
       />
-    </Screen>
+    </AgendaFormScreen>
   );
 }

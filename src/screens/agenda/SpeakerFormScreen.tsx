@@ -11,13 +11,12 @@ import { FormTextField } from '../../components/form/TextField';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { useForm } from '../../components/form/useForm';
 import { IconButton } from '../../components/IconButton';
-import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/toast';
 import { spacing } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useEvent } from '../../navigation/EventContext';
 import type { EventScreenProps } from '../../navigation/types';
-import { useIsOnline } from '../../stores/network';
+import { AgendaFormScreen } from './AgendaFormScreen';
 import { SpeakerAvatar } from './SpeakerAvatar';
 
 const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
@@ -27,7 +26,6 @@ export function SpeakerFormScreen({ navigation, route }: EventScreenProps<'Speak
   const { t } = useTranslation();
   const { pickFile } = useAdapters();
   const event = useEvent();
-  const isOnline = useIsOnline();
   const speaker = useAgenda(event.id).data?.speakers.find(({ id }) => id === speakerId);
   const [initialValues] = useState({
     name: speaker?.name ?? '',
@@ -70,19 +68,7 @@ export function SpeakerFormScreen({ navigation, route }: EventScreenProps<'Speak
   });
 
   return (
-    <Screen
-      title={t(speakerId ? 'agenda.editSpeaker' : 'agenda.newSpeaker')}
-      isForm
-      offlineMessage={t('agenda.offlineForm')}
-      footer={
-        <Button
-          label={t('common.save')}
-          isLoading={form.isSubmitting}
-          isDisabled={!isOnline}
-          onPress={form.submitForm}
-        />
-      }
-    >
+    <AgendaFormScreen title={t(speakerId ? 'agenda.editSpeaker' : 'agenda.newSpeaker')} form={form}>
       <FieldFrame
         label={t('agenda.photo')}
         hint={t('agenda.photoHint')}
@@ -126,7 +112,7 @@ export function SpeakerFormScreen({ navigation, route }: EventScreenProps<'Speak
         maxLength={1000}
         multiline
       />
-    </Screen>
+    </AgendaFormScreen>
   );
 }
 

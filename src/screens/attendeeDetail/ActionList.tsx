@@ -2,12 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Attendee } from '../../api/types';
+import { ActionRow } from '../../components/ActionRow';
 import type { SheetAction } from '../../components/ActionSheet';
 import { Card } from '../../components/Card';
-import { IconWell } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { colors } from '../../constants/theme';
 import { isCancelled, isCheckedIn } from '../../domain/attendees';
 import { findTicketType } from '../../domain/events';
 import { useEvent } from '../../navigation/EventContext';
@@ -100,17 +98,11 @@ export function ActionList({ attendee, commands }: ActionListProps) {
     <Section title={t('attendeeDetail.manage')} description={unavailableReason ?? undefined}>
       <Card isList>
         {actions.map((action, index) => (
-          <ListRow
+          <ActionRow
             key={action.label}
-            title={action.label}
-            titleColor={action.isDestructive ? colors.danger : undefined}
-            subtitle={action.description}
-            leading={
-              <IconWell name={action.icon} tone={action.isDestructive ? 'danger' : 'accent'} />
-            }
+            {...action}
             isDisabled={action.isDisabled || unavailableReason !== null}
             isLast={index === actions.length - 1}
-            onPress={action.onPress}
           />
         ))}
       </Card>
