@@ -3376,6 +3376,45 @@ components:
       - id
       - payload
       - type
+    Certificate:
+      type: object
+      description: Base of the serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        fileUrl:
+          type: string
+          nullable: true
+          description: Null for an upload and for the certificate, whose address is
+            personal.
+        isEnabled:
+          type: boolean
+        signerName:
+          type: string
+          maxLength: 80
+        signerRole:
+          type: string
+          maxLength: 80
+        kind:
+          enum:
+          - certificate
+          type: string
+          x-spec-enum-id: 06669efc7a61843d
+      required:
+      - eventId
+      - fileUrl
+      - id
+      - isEnabled
+      - kind
+      - signerName
+      - signerRole
+      - title
     CertificateSample:
       type: object
       description: Base of the serializers that have no model.
@@ -3385,26 +3424,6 @@ components:
           description: Needs no session token, and expires after 10 minutes.
       required:
       - url
-    CertificateSettings:
-      type: object
-      description: Base of the serializers that have no model.
-      properties:
-        isEnabled:
-          type: boolean
-        title:
-          type: string
-          maxLength: 60
-        signerName:
-          type: string
-          maxLength: 80
-        signerRole:
-          type: string
-          maxLength: 80
-      required:
-      - isEnabled
-      - signerName
-      - signerRole
-      - title
     CheckIn:
       type: object
       description: Base of the serializers that have no model.
@@ -3543,24 +3562,28 @@ components:
         id:
           type: string
           format: uuid
+        eventId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        fileUrl:
+          type: string
+          nullable: true
+          description: Null for an upload and for the certificate, whose address is
+            personal.
         kind:
           enum:
           - presentation
           - link
           type: string
-          x-spec-enum-id: 48720c4cafe8adcf
-        title:
-          type: string
+          x-spec-enum-id: 0fec9947fe664cd5
         audience:
           enum:
           - registered
           - attended
           type: string
           x-spec-enum-id: fc277eb1e7e5cf60
-        url:
-          type: string
-          nullable: true
-          description: Null for an uploaded file.
         fileName:
           type: string
           nullable: true
@@ -3570,11 +3593,12 @@ components:
       required:
       - audience
       - byteCount
+      - eventId
       - fileName
+      - fileUrl
       - id
       - kind
       - title
-      - url
     CreateAttendeeOperationRequest:
       type: object
       description: Base of the serializers that have no model.
@@ -3938,7 +3962,7 @@ components:
           items:
             $ref: '#/components/schemas/ContentItem'
         certificate:
-          $ref: '#/components/schemas/CertificateSettings'
+          $ref: '#/components/schemas/Certificate'
         maxFileByteCount:
           type: integer
         fileSuffixes:
@@ -4933,14 +4957,14 @@ components:
       - firstName
     NewContentItemRequest:
       type: object
-      description: Takes either `url`, or `fileName` with `contentBase64`.
+      description: Takes either `fileUrl`, or `fileName` with `contentBase64`.
       properties:
         kind:
           enum:
           - presentation
           - link
           type: string
-          x-spec-enum-id: 48720c4cafe8adcf
+          x-spec-enum-id: 0fec9947fe664cd5
         title:
           type: string
           minLength: 1
@@ -4951,7 +4975,7 @@ components:
           - attended
           type: string
           x-spec-enum-id: fc277eb1e7e5cf60
-        url:
+        fileUrl:
           type: string
           minLength: 1
           format: uri
@@ -5128,7 +5152,7 @@ components:
           - presentation
           - link
           type: string
-          x-spec-enum-id: 48720c4cafe8adcf
+          x-spec-enum-id: 0fec9947fe664cd5
         title:
           type: string
           minLength: 1
@@ -5139,7 +5163,7 @@ components:
           - attended
           type: string
           x-spec-enum-id: fc277eb1e7e5cf60
-        url:
+        fileUrl:
           type: string
           minLength: 1
           format: uri

@@ -92,7 +92,7 @@ test('the attendee’s follow-up pages', async ({ page, organizer }) => {
       fileName: 'pricing.pdf',
       contentBase64: Buffer.from('%PDF-'.padEnd(480_000)).toString('base64'),
     },
-    { kind: 'link', title: 'Photos from the day', url: 'https://photos.example.org/forum' },
+    { kind: 'link', title: 'Photos from the day', fileUrl: 'https://photos.example.org/forum' },
   ] as const) {
     await organizer.call('post', '/events/{eventId}/content', { path, body });
   }

@@ -5,7 +5,7 @@ import type { Schemas } from './types';
 
 export type EventContent = Schemas['EventContent'];
 export type ContentItem = Schemas['ContentItem'];
-export type CertificateSettings = Schemas['CertificateSettings'];
+export type Certificate = Schemas['Certificate'];
 
 const ITEM_PATH = '/events/{eventId}/content/{itemId}';
 const UPLOAD_TIMEOUT_MS = 180_000;
@@ -21,7 +21,7 @@ export function useContent(eventId: string): UseQueryResult<EventContent> {
 /** Returns an expiring link to a sample PDF. A change of `settings` fetches a new one. */
 export function useCertificateSample(
   eventId: string,
-  settings: CertificateSettings,
+  settings: Certificate,
 ): UseQueryResult<Schemas['CertificateSample']> {
   return useQuery({
     queryKey: ['certificateSample', eventId, settings],
@@ -58,7 +58,7 @@ export async function deleteContentItem(eventId: string, itemId: string): Promis
 
 export async function updateCertificateSettings(
   eventId: string,
-  body: Partial<CertificateSettings>,
+  body: Schemas['PatchedCertificateSettingsRequest'],
 ): Promise<void> {
   const request = { path: { eventId }, body };
   storeContent(eventId, await callApi('patch', '/events/{eventId}/certificate', request));

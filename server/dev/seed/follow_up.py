@@ -4,7 +4,7 @@ from io import BytesIO
 
 from dev.seed.events import ENDED_IN_PERSON_ID
 from turnout.attendees.counts import HAS_ATTENDED
-from turnout.content.services import create_file_item, create_link_item, update_certificate_settings
+from turnout.content.services import create_file_item, create_link_item, update_certificate
 from turnout.events.models import Event
 from turnout.passes.fonts import draw_text, open_pdf
 from turnout.surveys.models import NPS_SCORES, SurveyResponse
@@ -83,8 +83,8 @@ def _seed_content(event: Event) -> None:
         ("presentation", "Hiring the first ten", "https://slides.example.org/first-ten"),
         ("link", "Photos from the day", "https://photos.example.org/founders-forum"),
     ]:
-        create_link_item(event=event, kind=kind, title=title, audience="registered", url=url)
-    update_certificate_settings(event=event, signer_role="Programme chair")
+        create_link_item(event=event, kind=kind, title=title, audience="registered", file_url=url)
+    update_certificate(event=event, signer_role="Programme chair")
 
 
 def _render_title_slide(title: str) -> bytes:

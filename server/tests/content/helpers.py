@@ -33,5 +33,5 @@ def upload_file(client, event, *, file_name="slides.pdf", content=PDF_CONTENT, *
 
 
 def add_link(client, event, **fields):
-    body = {"kind": "link", "title": "Photos", "url": "https://photos.example.org/summit"}
+    body = {"kind": "link", "title": "Photos", "fileUrl": "https://photos.example.org/summit"}
     return client.post(f"/events/{event.id}/content", body | fields)

@@ -92,6 +92,14 @@ def test_certificate_carries_the_organizers_wording(client, event, owner_client,
     assert all(value in text for value in body.values())
 
 
+def test_certificate_is_a_content_item_outside_the_list(event, owner_client):
+    content = owner_client.patch(f"/events/{event.id}/certificate", {"title": "Diploma"}).json()
+
+    assert content["items"] == []
+    assert content["certificate"]["kind"] == "certificate"
+    assert str(event.content_items.get(kind="certificate").id) == content["certificate"]["id"]
+
+
 def test_personal_page_links_to_the_certificate_only_for_those_who_attended(client, attendee):
     no_show = create_attendee(attendee.event)
 

@@ -54,7 +54,7 @@ def test_upload_limit_is_ten_megabytes(event, owner_client, extra_byte_count, st
 
 @pytest.mark.parametrize(
     "fields",
-    [{"contentBase64": "not base64"}, {"contentBase64": "é"}, {"url": "https://example.org"}],
+    [{"contentBase64": "not base64"}, {"contentBase64": "é"}, {"fileUrl": "https://example.org"}],
 )
 def test_malformed_upload_is_refused(event, owner_client, fields):
     assert upload_file(owner_client, event, **fields).status_code == 400
@@ -62,7 +62,7 @@ def test_malformed_upload_is_refused(event, owner_client, fields):
 
 @pytest.mark.parametrize("url", ["javascript:alert(1)", "ftp://example.org/a", "example.org"])
 def test_link_must_be_a_web_address(event, owner_client, url):
-    assert add_link(owner_client, event, url=url).status_code == 400
+    assert add_link(owner_client, event, fileUrl=url).status_code == 400
 
 
 def test_upload_past_the_item_limit_leaves_no_file(event, owner_client, monkeypatch):
@@ -149,7 +149,7 @@ def test_uploaded_item_cannot_be_given_a_url(event, owner_client):
     item_id = get_item_id(upload_file(owner_client, event))
 
     response = owner_client.patch(
-        f"/events/{event.id}/content/{item_id}", {"url": "https://example.org"}
+        f"/events/{event.id}/content/{item_id}", {"fileUrl": "https://example.org"}
     )
 
     assert response.status_code == 400

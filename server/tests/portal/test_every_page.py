@@ -68,7 +68,7 @@ def create_event_at(days):
         ticket_types=TICKET_TYPES,
     )
     event.content_items.create(
-        id=CONTENT_ITEM_ID, kind="link", title=MARKUP, url="https://example.org/slides"
+        id=CONTENT_ITEM_ID, kind="link", title=MARKUP, file_url="https://example.org/slides"
     )
     event.sponsors.create(id=SPONSOR_ID, name=MARKUP, contact_email="sales@example.org")
     create_session(event, title=MARKUP, room=MARKUP).speakers.add(

@@ -6,7 +6,7 @@ from django.utils import timezone
 
 from turnout.attendees.counts import HAS_ATTENDED
 from turnout.attendees.models import Attendee
-from turnout.content.selectors import get_certificate_settings
+from turnout.content.selectors import get_certificate
 
 
 class Denial(StrEnum):
@@ -37,7 +37,7 @@ def find_certificate_denial(attendee: Attendee) -> Denial | None:
         return Denial.NO_TICKET
     if timezone.now() < attendee.event.ends_at:
         return Denial.NOT_ENDED
-    if not get_certificate_settings(attendee.event).is_enabled:
+    if not get_certificate(attendee.event).is_enabled:
         return Denial.NOT_OFFERED
     if not has_attended(attendee):
         return Denial.NOT_ATTENDED

@@ -11,8 +11,8 @@ from reportlab.lib.colors import HexColor, white
 from reportlab.lib.pagesizes import A4, landscape
 from reportlab.pdfgen.canvas import Canvas
 
-from turnout.content.models import CertificateSettings
-from turnout.content.selectors import get_certificate_settings
+from turnout.content.models import ContentItem
+from turnout.content.selectors import get_certificate
 from turnout.core.covers import get_cover
 from turnout.events.models import AttendanceMode, Event
 from turnout.passes.fonts import draw_text, draw_text_block, fit_text, open_pdf
@@ -36,14 +36,14 @@ RULE_COLOR = HexColor("#D9D9D9")
 
 
 def render_certificate(*, event: Event, name: str, mode: AttendanceMode) -> bytes:
-    settings = get_certificate_settings(event)
+    certificate = get_certificate(event)
     output = BytesIO()
-    title = f"{settings.title}: {name}"
+    title = f"{certificate.title}: {name}"
     with open_pdf(output, page_size=(PAGE_WIDTH, PAGE_HEIGHT), title=title) as canvas:
         _draw_frame(canvas, event)
-        _draw_title(canvas, settings.title)
+        _draw_title(canvas, certificate.title)
         _draw_statement(canvas, event=event, name=name, mode=mode)
-        _draw_signature(canvas, event=event, settings=settings)
+        _draw_signature(canvas, event=event, certificate=certificate)
         _draw_seal(canvas, event)
     return output.getvalue()
 
@@ -112,15 +112,15 @@ def _draw_statement(canvas: Canvas, *, event: Event, name: str, mode: Attendance
         top -= block.height + gap
 
 
-def _draw_signature(canvas: Canvas, *, event: Event, settings: CertificateSettings) -> None:
-    signer_name = settings.signer_name or event.owner.display_name
+def _draw_signature(canvas: Canvas, *, event: Event, certificate: ContentItem) -> None:
+    signer_name = certificate.signer_name or event.owner.display_name
     if not signer_name:
         return
     canvas.line(TEXT_LEFT, 108, TEXT_LEFT + SIGNATURE_WIDTH, 108)
     name_block = fit_text(signer_name, width=TEXT_WIDTH * 0.8, height=18, max_size=14, is_bold=True)
     canvas.setFillColor(TEXT_COLOR)
     draw_text_block(canvas, name_block, x=TEXT_LEFT, top=98)
-    role = settings.signer_role or "Organizer"
+    role = certificate.signer_role or "Organizer"
     role_block = fit_text(role, width=TEXT_WIDTH * 0.8, height=16, max_size=12)
     canvas.setFillColor(SECONDARY_COLOR)
     draw_text_block(canvas, role_block, x=TEXT_LEFT, top=79)

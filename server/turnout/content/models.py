@@ -8,7 +8,12 @@ from turnout.events.models import Event
 
 class ContentKind(models.TextChoices):
     PRESENTATION = "presentation"
+    CERTIFICATE = "certificate"
     LINK = "link"
+
+
+# The kinds of which an event has a list. It has exactly one certificate.
+LISTED_KINDS = [ContentKind.PRESENTATION, ContentKind.LINK]
 
 
 class ContentAudience(models.TextChoices):
@@ -17,7 +22,7 @@ class ContentAudience(models.TextChoices):
 
 
 class ContentItem(UUIDModel):
-    """An uploaded file or a web address on the attendees' pages."""
+    """An uploaded file, a web address, or the certificate that is rendered for each attendee."""
 
     event = models.ForeignKey(Event, on_delete=models.CASCADE, related_name="content_items")
     kind = models.CharField(max_length=16, choices=ContentKind)
@@ -25,27 +30,25 @@ class ContentItem(UUIDModel):
     audience = models.CharField(
         max_length=16, choices=ContentAudience, default=ContentAudience.REGISTERED
     )
-    url = models.CharField(max_length=2000, null=True)
+    file_url = models.CharField(max_length=2000, null=True)
     # Stored under the item's id. No URL maps to the storage: `pages.py` serves the file.
     file = models.FileField(upload_to="content", blank=True)
     file_name = models.CharField(max_length=200, null=True)
     byte_count = models.PositiveIntegerField(null=True)
+    # These three apply only to the certificate.
+    is_enabled = models.BooleanField(default=True)
+    signer_name = models.CharField(max_length=80, blank=True)
+    signer_role = models.CharField(max_length=80, blank=True)
     created_at = models.DateTimeField(default=timezone.now)
 
     class Meta:
         ordering = ["created_at"]
         constraints = [
             models.CheckConstraint(
-                condition=Q(url=None) ^ Q(file=""), name="content_has_either_url_or_file"
-            )
+                condition=Q(kind=ContentKind.CERTIFICATE) | (Q(file_url=None) ^ Q(file="")),
+                name="listed_content_has_url_or_file",
+            ),
+            models.UniqueConstraint(
+                fields=["event"], condition=Q(kind=ContentKind.CERTIFICATE), name="one_certificate"
+            ),
         ]
-
-
-class CertificateSettings(models.Model):
-    """An event without a row uses the defaults."""
-
-    event = models.OneToOneField(Event, primary_key=True, on_delete=models.CASCADE)
-    is_enabled = models.BooleanField(default=True)
-    title = models.CharField(max_length=60, default="Certificate of attendance")
-    signer_name = models.CharField(max_length=80, blank=True)
-    signer_role = models.CharField(max_length=80, blank=True)

@@ -49,9 +49,9 @@ class ContentPageView(FollowUpPageView):
 
     def _build_row(self, item: ContentItem) -> ContentRow:
         icon = "presentation" if item.kind == ContentKind.PRESENTATION else "link"
-        if item.url:
-            host = urlsplit(item.url).hostname or ""
-            return ContentRow(item.title, host, item.url, icon, is_download=False)
+        if item.file_url:
+            host = urlsplit(item.file_url).hostname or ""
+            return ContentRow(item.title, host, item.file_url, icon, is_download=False)
         detail = (
             f"{get_file_type(str(item.file_name)).label} · {filesizeformat(item.byte_count or 0)}"
         )
@@ -66,7 +66,7 @@ class ContentFileView(FollowUpPageView):
         if denial := self.find_denial():
             return self.render_denial(denial)
         items = filter_visible_items(event=self.event, has_attended=has_attended(self.attendee))
-        item = get_object_or_404(items, id=item_id, url=None)
+        item = get_object_or_404(items, id=item_id, file_url=None)
         file_name = str(item.file_name)
         with item.file.open() as file:
             return build_download(

@@ -1,24 +1,36 @@
-from uuid import UUID
+from uuid import UUID, uuid5
 
 from django.db.models import QuerySet
 
-from turnout.content.models import CertificateSettings, ContentAudience, ContentItem
+from turnout.content.models import LISTED_KINDS, ContentAudience, ContentItem, ContentKind
 from turnout.core.errors import NotFoundError
 from turnout.events.models import Event
 
+DEFAULT_CERTIFICATE_TITLE = "Certificate of attendance"
 
-def get_content_item(*, event: Event, item_id: UUID) -> ContentItem:
+
+def filter_listed_items(event: Event) -> QuerySet[ContentItem]:
+    return event.content_items.filter(kind__in=LISTED_KINDS)
+
+
+def get_listed_item(*, event: Event, item_id: UUID) -> ContentItem:
     try:
-        return event.content_items.get(id=item_id)
+        return filter_listed_items(event).get(id=item_id)
     except ContentItem.DoesNotExist:
         raise NotFoundError("not_found", f"Content item {item_id} was not found.") from None
 
 
 def filter_visible_items(*, event: Event, has_attended: bool) -> QuerySet[ContentItem]:
-    items = event.content_items.all()
+    items = filter_listed_items(event)
     return items if has_attended else items.filter(audience=ContentAudience.REGISTERED)
 
 
-def get_certificate_settings(event: Event) -> CertificateSettings:
-    stored_settings = CertificateSettings.objects.filter(event=event).first()
-    return stored_settings or CertificateSettings(event=event)
+def get_certificate(event: Event) -> ContentItem:
+    """Return the event's certificate. Until its first edit it is unsaved, with a stable id."""
+    return event.content_items.filter(kind=ContentKind.CERTIFICATE).first() or ContentItem(
+        id=uuid5(event.id, ContentKind.CERTIFICATE),
+        event=event,
+        kind=ContentKind.CERTIFICATE,
+        title=DEFAULT_CERTIFICATE_TITLE,
+        audience=ContentAudience.ATTENDED,
+    )

@@ -4,7 +4,7 @@ from typing import Any
 from django.core.validators import URLValidator
 from rest_framework import serializers
 
-from turnout.content.models import ContentAudience, ContentKind
+from turnout.content.models import LISTED_KINDS, ContentAudience, ContentKind
 from turnout.core.serializers import LineField, Serializer
 
 
@@ -14,12 +14,12 @@ def build_url_field() -> serializers.CharField:
 
 
 class NewContentItemSerializer(Serializer):
-    """Takes either `url`, or `fileName` with `contentBase64`."""
+    """Takes either `fileUrl`, or `fileName` with `contentBase64`."""
 
-    kind = serializers.ChoiceField(ContentKind.choices)
+    kind = serializers.ChoiceField(LISTED_KINDS)
     title = LineField(max_length=120)
     audience = serializers.ChoiceField(ContentAudience.choices, required=False)
-    url = build_url_field()
+    file_url = build_url_field()
     file_name = LineField(max_length=200, required=False)
     content_base64 = serializers.CharField(source="content", required=False)
 
@@ -30,27 +30,36 @@ class NewContentItemSerializer(Serializer):
             raise serializers.ValidationError("The value is not base64.") from None
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if attrs.keys() & {"url", "file_name", "content"} not in (
-            {"url"},
+        if attrs.keys() & {"file_url", "file_name", "content"} not in (
+            {"file_url"},
             {"file_name", "content"},
         ):
-            raise serializers.ValidationError("Send either url, or fileName with contentBase64.")
+            raise serializers.ValidationError(
+                "Send either fileUrl, or fileName with contentBase64."
+            )
         return attrs
 
 
 class ContentItemChangesSerializer(Serializer):
-    kind = serializers.ChoiceField(ContentKind.choices)
+    kind = serializers.ChoiceField(LISTED_KINDS)
     title = LineField(max_length=120)
     audience = serializers.ChoiceField(ContentAudience.choices)
-    url = build_url_field()
+    file_url = build_url_field()
 
 
-class ContentItemSerializer(Serializer):
+class BaseContentItemSerializer(Serializer):
     id = serializers.UUIDField()
-    kind = serializers.ChoiceField(ContentKind.choices)
+    event_id = serializers.UUIDField()
     title = serializers.CharField()
+    file_url = serializers.CharField(
+        allow_null=True,
+        help_text="Null for an upload and for the certificate, whose address is personal.",
+    )
+
+
+class ContentItemSerializer(BaseContentItemSerializer):
+    kind = serializers.ChoiceField(LISTED_KINDS)
     audience = serializers.ChoiceField(ContentAudience.choices)
-    url = serializers.CharField(allow_null=True, help_text="Null for an uploaded file.")
     file_name = serializers.CharField(allow_null=True)
     byte_count = serializers.IntegerField(allow_null=True)
 
@@ -62,9 +71,13 @@ class CertificateSettingsSerializer(Serializer):
     signer_role = LineField(max_length=80, allow_blank=True)
 
 
+class CertificateSerializer(BaseContentItemSerializer, CertificateSettingsSerializer):
+    kind = serializers.ChoiceField([ContentKind.CERTIFICATE])
+
+
 class EventContentSerializer(Serializer):
     items = ContentItemSerializer(many=True)
-    certificate = CertificateSettingsSerializer()
+    certificate = CertificateSerializer()
     max_file_byte_count = serializers.IntegerField()
     file_suffixes = serializers.ListField(
         child=serializers.CharField(), help_text='The file types that can be uploaded, as ".pdf".'

@@ -4,8 +4,8 @@ from uuid import UUID
 from django.core.files.base import ContentFile
 
 from turnout.content.file_types import FILE_TYPES_BY_SUFFIX, find_file_type
-from turnout.content.models import CertificateSettings, ContentAudience, ContentItem
-from turnout.content.selectors import get_content_item
+from turnout.content.models import ContentAudience, ContentItem
+from turnout.content.selectors import filter_listed_items, get_certificate, get_listed_item
 from turnout.core.errors import ConflictError, InvalidFieldError, PayloadTooLargeError
 from turnout.events.locking import lock_event
 from turnout.events.models import Event
@@ -15,9 +15,14 @@ MAX_FILE_BYTE_COUNT = 10 * 1024 * 1024
 
 
 def create_link_item(
-    *, event: Event, kind: str, title: str, url: str, audience: str = ContentAudience.REGISTERED
+    *,
+    event: Event,
+    kind: str,
+    title: str,
+    file_url: str,
+    audience: str = ContentAudience.REGISTERED,
 ) -> ContentItem:
-    item = ContentItem(event=event, kind=kind, title=title, audience=audience, url=url)
+    item = ContentItem(event=event, kind=kind, title=title, audience=audience, file_url=file_url)
     _insert_item(item)
     return item
 
@@ -51,25 +56,31 @@ def create_file_item(
 
 
 def update_item(*, event: Event, item_id: UUID, **fields: Any) -> None:
-    item = get_content_item(event=event, item_id=item_id)
-    if item.file and "url" in fields:
+    item = get_listed_item(event=event, item_id=item_id)
+    if item.file and "file_url" in fields:
         raise InvalidFieldError(
-            field="url", code="invalid", message=f"Item {item_id} is a file and has no url."
+            field="fileUrl",
+            code="invalid",
+            message=f"Item {item_id} is an upload and has no fileUrl.",
         )
     event.content_items.filter(id=item_id).update(**fields)
 
 
 def delete_item(*, event: Event, item_id: UUID) -> None:
-    get_content_item(event=event, item_id=item_id).delete()
+    get_listed_item(event=event, item_id=item_id).delete()
 
 
-def update_certificate_settings(*, event: Event, **fields: Any) -> CertificateSettings:
-    return CertificateSettings.objects.update_or_create(event=event, defaults=fields)[0]
+def update_certificate(*, event: Event, **fields: Any) -> None:
+    with lock_event(event.id):
+        certificate = get_certificate(event)
+        for name, value in fields.items():
+            setattr(certificate, name, value)
+        certificate.save()
 
 
 def _insert_item(item: ContentItem) -> None:
     with lock_event(item.event_id):
-        if item.event.content_items.count() >= MAX_ITEM_COUNT:
+        if filter_listed_items(item.event).count() >= MAX_ITEM_COUNT:
             raise ConflictError(
                 "too_many_content_items",
                 f"An event has at most {MAX_ITEM_COUNT} content items.",

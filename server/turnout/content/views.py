@@ -7,7 +7,7 @@ from rest_framework.response import Response
 from turnout.content import services
 from turnout.content.file_types import FILE_TYPES_BY_SUFFIX
 from turnout.content.sample_links import build_sample_url
-from turnout.content.selectors import get_certificate_settings
+from turnout.content.selectors import filter_listed_items, get_certificate
 from turnout.content.serializers import (
     CertificateSampleSerializer,
     CertificateSettingsSerializer,
@@ -22,8 +22,8 @@ from turnout.events.models import OWNER_ROLES, Event
 
 def build_content_response(event: Event, *, status: int = 200) -> Response:
     content = {
-        "items": event.content_items.all(),
-        "certificate": get_certificate_settings(event),
+        "items": filter_listed_items(event),
+        "certificate": get_certificate(event),
         "max_file_byte_count": services.MAX_FILE_BYTE_COUNT,
         "file_suffixes": list(FILE_TYPES_BY_SUFFIX),
     }
@@ -40,7 +40,7 @@ class ContentView(EventView):
     @extend_schema(request=NewContentItemSerializer, responses={201: EventContentSerializer})
     def post(self, request: Request, event_id: UUID) -> Response:
         body = validate_body(request, NewContentItemSerializer)
-        if "url" in body:
+        if "file_url" in body:
             services.create_link_item(event=self.event, **body)
         else:
             services.create_file_item(event=self.event, **body)
@@ -68,7 +68,7 @@ class CertificateSettingsView(EventView):
     @extend_schema(request=CertificateSettingsSerializer, responses=EventContentSerializer)
     def patch(self, request: Request, event_id: UUID) -> Response:
         body = validate_body(request, CertificateSettingsSerializer)
-        services.update_certificate_settings(event=self.event, **body)
+        services.update_certificate(event=self.event, **body)
         return build_content_response(self.event)
 
 

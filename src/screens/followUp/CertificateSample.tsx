@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useAdapters } from '../../adapters/AdaptersContext';
-import { type CertificateSettings, useCertificateSample } from '../../api/content';
+import { type Certificate, useCertificateSample } from '../../api/content';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { colors, radii, shadows, spacing } from '../../constants/theme';
@@ -11,7 +11,7 @@ import { useEvent } from '../../navigation/EventContext';
 
 const A4_LANDSCAPE_RATIO = 297 / 210;
 
-export function CertificateSample({ settings }: { settings: CertificateSettings }) {
+export function CertificateSample({ settings }: { settings: Certificate }) {
   const { t } = useTranslation();
   const { PdfView } = useAdapters();
   const query = useCertificateSample(useEvent().id, settings);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
-import { type CertificateSettings, updateCertificateSettings, useContent } from '../../api/content';
+import { type Certificate, updateCertificateSettings, useContent } from '../../api/content';
 import { Button } from '../../components/Button';
 import { buildRequiredRule } from '../../components/form/rules';
 import { FormTextField } from '../../components/form/TextField';
@@ -29,7 +29,7 @@ export function CertificateScreen() {
   );
 }
 
-function CertificateForm({ settings }: { settings: CertificateSettings }) {
+function CertificateForm({ settings }: { settings: Certificate }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const event = useEvent();

@@ -18,8 +18,8 @@ import { useIsOnline } from '../../stores/network';
 import { findFileError, formatFileSize } from './contentFiles';
 import { ContentItemSheet, type ContentTarget } from './ContentItemSheet';
 
-function describeSource({ url, byteCount }: ContentItem): string {
-  return url ? url.replace(/^https?:\/\/|[/?#].*$/gi, '') : formatFileSize(byteCount ?? 0);
+function describeSource({ fileUrl, byteCount }: ContentItem): string {
+  return fileUrl ? fileUrl.replace(/^https?:\/\/|[/?#].*$/gi, '') : formatFileSize(byteCount ?? 0);
 }
 
 export function ContentItemList({ content }: { content: EventContent }) {

@@ -44,21 +44,21 @@ export function ContentItemSheet({ item, file, onClose }: ContentTarget & { onCl
   const form = useForm({
     initialValues: {
       title: item?.title ?? suggestTitle(fileName ?? '').slice(0, MAX_TITLE_LENGTH),
-      url: item?.url ?? '',
+      fileUrl: item?.fileUrl ?? '',
       kind: item?.kind ?? 'presentation',
       audience: item?.audience ?? 'registered',
     },
     schema: object({
       title: buildRequiredRule(t('followUp.content.titleRequired')),
-      url: fileName ? string() : buildRequiredRule(urlMessage).matches(URL_PATTERN, urlMessage),
+      fileUrl: fileName ? string() : buildRequiredRule(urlMessage).matches(URL_PATTERN, urlMessage),
     }),
-    onSubmit: async ({ url, ...fields }) => {
+    onSubmit: async ({ fileUrl, ...fields }) => {
       if (item) {
-        await updateContentItem(event.id, item.id, fileName ? fields : { ...fields, url });
+        await updateContentItem(event.id, item.id, fileName ? fields : { ...fields, fileUrl });
       } else {
         const source = file
           ? { fileName: file.name, contentBase64: await file.readBase64() }
-          : { url };
+          : { fileUrl };
         await createContentItem(event.id, { ...fields, ...source });
       }
       onClose();
@@ -107,7 +107,7 @@ export function ContentItemSheet({ item, file, onClose }: ContentTarget & { onCl
         <>
           <FormTextField
             form={form}
-            name="url"
+            name="fileUrl"
             kind="url"
             label={t('followUp.content.urlLabel')}
             placeholder={t('followUp.content.urlPlaceholder')}

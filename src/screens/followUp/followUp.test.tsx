@@ -23,7 +23,16 @@ const survey: Survey = {
 };
 const content: EventContent = {
   items: [],
-  certificate: { isEnabled: true, title: 'Certificate', signerName: '', signerRole: '' },
+  certificate: {
+    id: 'certificate',
+    eventId: 'event',
+    kind: 'certificate',
+    fileUrl: null,
+    isEnabled: true,
+    title: 'Certificate',
+    signerName: '',
+    signerRole: '',
+  },
   maxFileByteCount: 1000,
   fileSuffixes: ['.pdf'],
 };
