@@ -5,12 +5,14 @@ import { startSession, useSessionStore } from '../../src/stores/session';
 import { previewAdapters } from '../adapters';
 import { renderQrImage } from '../adapters/qrImage';
 import { deviceLog, useCameraScene, useDeviceSettings } from './deviceState';
+import { setFontScale } from './fontScale';
 
 /** What the panel and the end-to-end tests can do to the simulated phone. */
 export const previewControls = {
   deviceLog,
   settings: useDeviceSettings,
   cameraScene: useCameraScene,
+  setFontScale,
 
   isReady: () => useSessionStore.getState().isRestored,
 

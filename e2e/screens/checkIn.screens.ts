@@ -11,6 +11,7 @@ import {
 } from '../support/door';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
+import { holdRequests } from '../support/requests';
 import { capture } from '../support/screenshots';
 
 const LONG_NAME = { firstName: 'Мария-Александра 李小龍', lastName: 'Wolfeschlegelsteinhausen' };
@@ -25,6 +26,12 @@ function createHybridEvent(organizer: Account): Promise<Event> {
       { name: 'Livestream', attendanceMode: 'virtual', currency: 'EUR' },
     ],
   });
+}
+
+function createUpcomingEvent(organizer: Account, format: Event['format']): Promise<Event> {
+  const startsAt = new Date(Date.now() + 48 * HOUR_MS).toISOString();
+  const endsAt = new Date(Date.now() + 50 * HOUR_MS).toISOString();
+  return organizer.createEvent({ format, startsAt, endsAt });
 }
 
 function getPastTime(minutes: number): string {
@@ -131,11 +138,51 @@ test('attendee detail', async ({ phone, organizer }) => {
   await captureAttendee(phone, LONG_NAME.lastName, 'attendee-staff-offline');
 });
 
+test('an attendee who is edited and then deleted', async ({ phone, organizer }) => {
+  const event = await createHybridEvent(organizer);
+  const attendee = await organizer.addAttendee(event, { ...LONG_NAME, company: 'Northwind Labs' });
+  await openHub(phone, organizer, event);
+  await phone.press(/^Attendees/);
+  await phone.press(LONG_NAME.lastName);
+  await phone.press(/^Edit$/);
+  await capture(phone.page, 'attendee-edit');
+  await organizer.call('delete', '/events/{eventId}/attendees/{attendeeId}', {
+    path: { eventId: event.id, attendeeId: attendee.id },
+  });
+  await expect(phone.getText('Attendee not found')).toBeVisible();
+  await capture(phone.page, 'attendee-edit-deleted');
+  await phone.press('Go back');
+  await expect(phone.getText('This attendee was deleted')).toBeVisible();
+  await capture(phone.page, 'attendee-deleted');
+});
+
+test('a recipient who is not on the attendee list', async ({ phone }) => {
+  await phone.page.route('**/deliveries*', async route => {
+    const response = await route.fetch();
+    const { results, ...page } = await response.json();
+    await route.fulfill({
+      response,
+      json: { ...page, results: [{ ...results[0], attendeeId: randomUUID() }] },
+    });
+  });
+  await phone.openEvent(SEED.organizerEmail, SEED.liveEventName);
+  await phone.press(/^Messages/);
+  await phone.press(/^Reminder/);
+  await phone.press(/Failed$/);
+  await expect(phone.getText('Attendee not found')).toBeVisible();
+  await capture(phone.page, 'attendee-not-found');
+});
+
+test('walk-in before check-in opens', async ({ phone, organizer }) => {
+  await openHub(phone, organizer, await createUpcomingEvent(organizer, 'in_person'));
+  await phone.press('Walk-in');
+  await expect(phone.getButton(/^Add and/)).toBeDisabled();
+  await capture(phone.page, 'walk-in-not-open');
+});
+
 for (const format of ['in_person', 'virtual'] as const) {
   test(`attendee detail before an event that is ${format}`, async ({ phone, organizer }) => {
-    const startsAt = new Date(Date.now() + 48 * HOUR_MS).toISOString();
-    const endsAt = new Date(Date.now() + 50 * HOUR_MS).toISOString();
-    const event = await organizer.createEvent({ format, startsAt, endsAt });
+    const event = await createUpcomingEvent(organizer, format);
     await organizer.addAttendee(event);
     await openHub(phone, organizer, event);
     await phone.press(/^Attendees/);
@@ -175,11 +222,23 @@ test('sync status and review', async ({ phone, organizer }) => {
   await phone.press('Discard');
   await capture(phone.page, 'sync-discard');
   await phone.press('Discard');
+  await phone.setAirplaneMode(true);
   await expireSession(phone);
-  await phone.press('Sync now');
+  await phone.setAirplaneMode(false);
   await phone.press('Not now');
   await expect(phone.getButton('Sign in again')).toBeVisible();
   await capture(phone.page, 'sync-expired');
+});
+
+test('sync status while downloading and after a failure', async ({ phone }) => {
+  const failRequests = await holdRequests(phone.page, '**/attendees?*');
+  await phone.openEvent(SEED.staffEmail, SEED.liveEventName);
+  await phone.press('Sync status');
+  await expect(phone.getText('Downloading the list')).toBeVisible();
+  await capture(phone.page, 'sync-downloading');
+  failRequests();
+  await expect(phone.getText('Turnout isn’t answering')).toBeVisible();
+  await capture(phone.page, 'sync-unreachable');
 });
 
 test('empty review and the sync status of a sponsor rep', async ({ phone, organizer }) => {

@@ -1,6 +1,7 @@
 import { generateEmail, SEED } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { getEmailPageUrl, waitForEmail } from '../support/inbox';
+import { holdRequests } from '../support/requests';
 import { capture } from '../support/screenshots';
 
 test('sign-in', async ({ phone }) => {
@@ -33,11 +34,10 @@ test('events', async ({ phone }) => {
 });
 
 test('events while loading and after a failure', async ({ phone }) => {
-  await phone.page.route('**/events', () => undefined);
+  const failRequests = await holdRequests(phone.page, '**/events');
   await phone.signIn(SEED.organizerEmail);
   await capture(phone.page, 'events-loading');
-  await phone.page.route('**/events', route => route.abort());
-  await phone.launch();
+  failRequests();
   await expect(phone.getButton('Try again')).toBeVisible();
   await capture(phone.page, 'events-error');
 });
