@@ -103,3 +103,15 @@ test('two offline walk-ins for the last seat with one email are kept for review'
   await expect(phone.getText('Possible duplicates')).toBeVisible();
   expect(await organizer.listAttendees(event)).toHaveLength(2);
 });
+
+test('a failed submit brings the first invalid field into view', async ({ phone, organizer }) => {
+  await phone.page.setViewportSize({ width: 320, height: 400 });
+  await openHub(phone, organizer, await organizer.createEvent());
+  await phone.press('Walk-in');
+  await phone.getField('Phone').fill('12');
+
+  await submitWalkIn(phone, 'Sofia');
+
+  await expect(phone.getField('Phone')).toBeFocused();
+  await expect(phone.getField('Phone')).toBeInViewport();
+});

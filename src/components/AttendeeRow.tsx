@@ -26,6 +26,7 @@ export const AttendeeRow = memo(({ event, attendee, onPress, trailing }: Attende
     <ListRow
       title={name}
       subtitle={describeTicket(event, attendee)}
+      subtitleLineCount={1}
       leading={<Avatar name={name} />}
       trailing={trailing ?? <AttendeeStatusChip event={event} attendee={attendee} />}
       onPress={() => onPress(attendee)}

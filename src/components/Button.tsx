@@ -2,6 +2,7 @@ import React from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { colors, radii, shadows, sizes } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -28,6 +29,7 @@ export interface ButtonProps {
 export function Button(props: ButtonProps) {
   const { label, onPress, variant = 'filled', icon, isLoading, isDisabled, style } = props;
   const color = CONTENT_COLORS[variant];
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       aria-label={label}
@@ -37,7 +39,7 @@ export function Button(props: ButtonProps) {
       style={[styles.button, variantStyles[variant], style]}
     >
       {isLoading && <ActivityIndicator size={18} color={color} />}
-      {icon && !isLoading && <Icon name={icon} color={color} />}
+      {icon && !isLoading && !isLargeText && <Icon name={icon} color={color} />}
       <Text variant="button" color={color} align="center" style={styles.label}>
         {label}
       </Text>

@@ -55,7 +55,12 @@ export function ChoiceChips<Value>({ label, options, value, onChange }: ChoiceCh
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-  target: { justifyContent: 'center', minHeight: sizes.touchTarget, maxWidth: '100%' },
+  target: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    paddingVertical: 4,
+  },
   chip: {
     paddingHorizontal: 14,
     paddingVertical: 8,

@@ -13,11 +13,15 @@ export function ConnectionBanner({ offlineMessage }: { offlineMessage?: string }
   const isExpired = useSessionStore(state => state.isExpired);
 
   if (!isOnline) {
-    return <Banner icon="wifi-off" message={offlineMessage ?? t('common.offlineBanner')} />;
+    return (
+      <Banner icon="wifi-off" message={offlineMessage ?? t('common.offlineBanner')} isPinned />
+    );
   }
   if (isExpired) {
     const action = { label: t('auth.signInAgain'), onPress: () => navigation.navigate('SignIn') };
-    return <Banner icon="lock-keyhole" message={t('auth.expiredBanner')} action={action} />;
+    return (
+      <Banner icon="lock-keyhole" message={t('auth.expiredBanner')} action={action} isPinned />
+    );
   }
   return null;
 }

@@ -29,7 +29,8 @@ export function EventCover({ eventId, style, children }: EventCoverProps) {
         </Svg>
         <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
           <LinearGradient id={`${id}shade`} x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0.2} stopColor={colors.black} stopOpacity={0} />
+            <Stop offset={0} stopColor={colors.black} stopOpacity={0} />
+            <Stop offset={0.3} stopColor={colors.black} stopOpacity={0.22} />
             <Stop offset={1} stopColor={colors.black} stopOpacity={0.5} />
           </LinearGradient>
           <Rect width="100%" height="100%" fill={`url(#${id}shade)`} />

@@ -3,7 +3,7 @@ import React, { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, sizes, spacing } from '../constants/theme';
+import { colors, fontScales, sizes, spacing } from '../constants/theme';
 import { useRefresh } from '../hooks/useRefresh';
 import { ConnectionBanner } from './ConnectionBanner';
 import { IconButton } from './IconButton';
@@ -43,6 +43,7 @@ export function Screen(props: ScreenProps) {
             role="heading"
             align="center"
             numberOfLines={1}
+            maxFontSizeMultiplier={fontScales.maxPinned}
             style={styles.fill}
           >
             {title}

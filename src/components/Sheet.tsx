@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, sizes, spacing } from '../constants/theme';
+import { colors, fontScales, radii, sizes, spacing } from '../constants/theme';
 import { ConfirmationHost } from './confirmation';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -51,7 +51,13 @@ export function Sheet(props: SheetProps) {
           style={[styles.sheet, !isScrollable && styles.fill, { paddingBottom: insets.bottom }]}
         >
           <View style={styles.header}>
-            <Text variant="title" role="heading" numberOfLines={2} style={styles.fill}>
+            <Text
+              variant="title"
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={fontScales.maxPinned}
+              style={styles.fill}
+            >
               {title}
             </Text>
             <IconButton icon="x" label={t('common.close')} onPress={onClose} />
@@ -98,5 +104,11 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.grid,
   },
   content: { gap: spacing.card, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
-  footer: { gap: 8, paddingHorizontal: spacing.gutter, paddingBottom: spacing.grid, paddingTop: 4 },
+  footer: {
+    gap: 8,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.grid,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 });

@@ -1,6 +1,6 @@
 import React from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, sizes, spacing } from '../constants/theme';
+import { ScrollView, StyleSheet } from 'react-native';
+import { colors, fontScales, sizes, spacing } from '../constants/theme';
 import type { Option } from './ChoiceChips';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,7 +14,13 @@ interface TabsProps<Value> {
 /** An underlined tab bar with its own side gutters, for the top of a screen with a list. */
 export function Tabs<Value extends string>({ options, value, onChange }: TabsProps<Value>) {
   return (
-    <View role="tablist" style={styles.tabs}>
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.tabs}
+    >
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -25,31 +31,30 @@ export function Tabs<Value extends string>({ options, value, onChange }: TabsPro
             onPress={() => onChange(option.value)}
             style={[styles.tab, isSelected && styles.selectedTab]}
           >
-            <Text variant="labelStrong" color={isSelected ? colors.text : colors.textSecondary}>
+            <Text
+              variant="labelStrong"
+              color={isSelected ? colors.text : colors.textSecondary}
+              maxFontSizeMultiplier={fontScales.maxPinned}
+            >
               {option.label}
             </Text>
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  tabs: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    marginHorizontal: spacing.gutter,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: spacing.gutter },
+  tabs: { flexGrow: 1, borderBottomWidth: 1, borderBottomColor: colors.border },
   tab: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     marginBottom: -1,
-    paddingHorizontal: 4,
+    paddingHorizontal: 6,
     borderBottomWidth: 3,
     borderBottomColor: colors.transparent,
   },

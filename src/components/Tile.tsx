@@ -1,11 +1,9 @@
 import React from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, radii, shadows, type Tone } from '../constants/theme';
+import { colors, radii, shadows, sizes, type Tone } from '../constants/theme';
 import { type IconName, IconWell } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-const MIN_ROW_LAYOUT_WIDTH = 360;
 
 interface TileProps {
   icon: IconName;
@@ -16,7 +14,7 @@ interface TileProps {
 }
 
 export function Tile({ icon, title, subtitle, tone, onPress }: TileProps) {
-  const isNarrow = useWindowDimensions().width < MIN_ROW_LAYOUT_WIDTH;
+  const isNarrow = useWindowDimensions().width < sizes.narrowBreakpoint;
   return (
     <Touchable onPress={onPress} style={[styles.tile, !isNarrow && styles.row]}>
       <IconWell name={icon} tone={tone} />

@@ -1,6 +1,6 @@
 import React, { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { create } from 'zustand';
 import { colors, radii } from '../constants/theme';
@@ -55,7 +55,11 @@ export function ConfirmationHost() {
 
   return (
     <Dialog visible onDismiss={() => closeDialog(false)} style={styles.dialog}>
-      <View role="alertdialog" aria-label={request.title} style={styles.content}>
+      <ScrollView
+        role="alertdialog"
+        aria-label={request.title}
+        contentContainerStyle={styles.content}
+      >
         <Text variant="title" role="heading">
           {request.title}
         </Text>
@@ -72,7 +76,7 @@ export function ConfirmationHost() {
           variant="text"
           onPress={() => closeDialog(false)}
         />
-      </View>
+      </ScrollView>
     </Dialog>
   );
 }
@@ -82,6 +86,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '88%',
     maxWidth: 400,
+    maxHeight: '90%',
     borderRadius: radii.dialog,
     backgroundColor: colors.surface,
   },

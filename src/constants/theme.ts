@@ -63,6 +63,13 @@ export const typography = {
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
 } as const satisfies Record<string, TextStyle>;
 
+export const fontScales = {
+  /** From this scale, rows stack their parts. */
+  large: 1.5,
+  /** The limit for text that never scrolls away, so that it leaves room for the content. */
+  maxPinned: 1.4,
+} as const;
+
 export const radii = {
   input: 8,
   tile: 12,
@@ -79,6 +86,8 @@ export const spacing = { gutter: 20, card: 16, grid: 12, field: 20 } as const;
 export const sizes = {
   touchTarget: 44,
   control: 52,
+  /** Below this window width, rows drop or move their icons. */
+  narrowBreakpoint: 360,
   /** From this window width, grids have three columns. */
   wideBreakpoint: 600,
   maxContentWidth: 720,

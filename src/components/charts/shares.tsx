@@ -1,13 +1,14 @@
 import { arc, pie, type PieArcDatum } from 'd3-shape';
 import React, { type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
-import { colors, radii } from '../../constants/theme';
+import { colors, radii, sizes } from '../../constants/theme';
 import { formatCount } from '../../i18n/formatNumber';
 import { Text } from '../Text';
 
 const RING_RADIUS = 58;
 const RING_THICKNESS = 15;
+const MIN_RING_LEGEND_WIDTH = 150;
 
 /** One part of a whole. */
 export interface Share {
@@ -28,6 +29,7 @@ const drawArc = arc<PieArcDatum<Share>>()
 
 /** A ring with `children` at its centre, beside a legend that gives each value. */
 export function RingChart({ shares, children }: { shares: Share[]; children: ReactNode }) {
+  const legendWidth = MIN_RING_LEGEND_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.ringRow}>
       <View accessible style={styles.ring}>
@@ -40,7 +42,7 @@ export function RingChart({ shares, children }: { shares: Share[]; children: Rea
         </Svg>
         {children}
       </View>
-      <View style={styles.ringLegend}>
+      <View style={[styles.ringLegend, { flexBasis: legendWidth }]}>
         {shares.map(({ label, value, color }) => (
           <View key={label} accessible style={styles.legendItem}>
             <View style={[styles.swatch, { backgroundColor: color }]} />
@@ -55,8 +57,10 @@ export function RingChart({ shares, children }: { shares: Share[]; children: Rea
   );
 }
 
-/** One bar, divided in proportion to the shares, above their labels. */
+/** One bar, divided in proportion to the shares, above their labels or, without room, a legend. */
 export function SegmentBar({ shares }: { shares: Share[] }) {
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < sizes.narrowBreakpoint;
   return (
     <View style={styles.segmentBar}>
       <View style={styles.segments}>
@@ -66,13 +70,17 @@ export function SegmentBar({ shares }: { shares: Share[] }) {
             <View key={label} style={[styles.segment, { flex: value, backgroundColor: color }]} />
           ))}
       </View>
-      <View style={styles.segmentLabels}>
-        {shares.map(({ label }) => (
-          <Text key={label} variant="caption" color={colors.textSecondary}>
-            {label}
-          </Text>
-        ))}
-      </View>
+      {isNarrow ? (
+        <Legend items={shares} />
+      ) : (
+        <View style={styles.segmentLabels}>
+          {shares.map(({ label }) => (
+            <Text key={label} variant="caption" color={colors.textSecondary}>
+              {label}
+            </Text>
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -108,7 +116,7 @@ const styles = StyleSheet.create({
     width: 2 * RING_RADIUS,
     height: 2 * RING_RADIUS,
   },
-  ringLegend: { flexGrow: 1, flexBasis: 150, gap: 10 },
+  ringLegend: { flexGrow: 1, flexShrink: 1, gap: 10 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 16 },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   swatch: { width: 10, height: 10, borderRadius: 3 },

@@ -2,6 +2,7 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { colors } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { type IconName, IconWell } from '../Icon';
 import { ListRow } from '../ListRow';
 import { Touchable } from '../Touchable';
@@ -19,6 +20,7 @@ interface SwitchRowProps {
 /** The whole row is the control, so that the touch target is large. */
 export function SwitchRow(props: SwitchRowProps) {
   const { label, description, icon, value, onChange, isDisabled, isLast } = props;
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       role="switch"
@@ -31,7 +33,7 @@ export function SwitchRow(props: SwitchRowProps) {
       <ListRow
         title={label}
         subtitle={description}
-        leading={icon && <IconWell name={icon} />}
+        leading={icon && !isLargeText && <IconWell name={icon} />}
         isLast={isLast}
         trailing={
           <View aria-hidden style={styles.indicator}>

@@ -1,5 +1,12 @@
 import { getIn } from 'formik';
-import React, { type Ref, useState } from 'react';
+import React, {
+  type Ref,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { colors, sizes, typography } from '../../constants/theme';
 import { Icon, type IconName } from '../Icon';
@@ -49,11 +56,28 @@ interface FormTextFieldProps<Values> extends TextFieldProps {
   name: string;
 }
 
-export function FormTextField<Values>({ form, name, ...props }: FormTextFieldProps<Values>) {
+/** After a failed submit, the first invalid field takes the focus, which scrolls it into view. */
+export function FormTextField<Values>({ form, name, ref, ...props }: FormTextFieldProps<Values>) {
+  const input = useRef<TextInput>(null);
+  const error = getFieldError(form, name);
+  useImperativeHandle(ref, () => input.current!, []);
+
+  const focusIfFirstInvalid = useEffectEvent(() => {
+    if (error && Object.keys(form.errors)[0] === name) {
+      input.current?.focus();
+    }
+  });
+  useEffect(() => {
+    if (!form.isSubmitting) {
+      focusIfFirstInvalid();
+    }
+  }, [form.isSubmitting, form.submitCount]);
+
   return (
     <TextField
+      ref={input}
       value={getIn(form.values, name)}
-      error={getFieldError(form, name)}
+      error={error}
       onChangeText={text => form.setFieldValue(name, text)}
       {...props}
     />

@@ -2,7 +2,7 @@ export const attendeeDetail = {
   title: 'Attendee',
   offline: 'You’re offline. Check-in, undo and editing still work.',
   missingTitle: 'Attendee not found',
-  missingMessage: 'They’re no longer on this event’s list. Go back and search again.',
+  missingMessage: 'They’re no longer on this event’s list.',
   deleted: 'This attendee was deleted. Their pass no longer works.',
   queued: 'Waiting to sync',
   staffNote: 'Note for staff',
@@ -42,7 +42,6 @@ export const attendeeDetail = {
   manage: 'Manage',
   payments: 'Payments',
   paymentStatus: { pending: 'Not paid yet', paid: 'Paid', refunded: 'Refunded' },
-  keep: 'Go back',
   noRefund: 'Their payment isn’t refunded by this.',
   resend: {
     pass: 'Resend pass',

@@ -38,7 +38,6 @@ export const attendees = {
   printBadgesDescription: 'One PDF for the whole list',
   addTitle: 'Add attendee',
   editTitle: 'Edit attendee',
-  deletedTitle: 'No longer on the list',
   saveChanges: 'Save changes',
   formOffline: 'You’re offline. This saves on your phone and syncs later.',
   firstName: 'First name',

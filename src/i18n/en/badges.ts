@@ -18,7 +18,6 @@ export const badges = {
   noBadgeTitle: 'No badge',
   noBadgeCancelled: 'This pass is cancelled, so it has no badge.',
   noBadgeVirtual: 'Online tickets don’t come with a badge.',
-  goneTitle: 'Attendee not found',
   syncingTitle: 'Waiting to sync',
   syncingMessage: 'This will open as soon as this attendee’s changes have synced.',
   openSyncStatus: 'View sync status',

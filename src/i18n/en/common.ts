@@ -6,6 +6,7 @@ export const common = {
   delete: 'Delete',
   done: 'Done',
   edit: 'Edit',
+  goBack: 'Go back',
   remove: 'Remove',
   retry: 'Try again',
   save: 'Save',

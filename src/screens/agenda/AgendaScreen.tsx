@@ -1,6 +1,5 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useAgenda } from '../../api/agenda';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -8,7 +7,6 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { SkeletonCards } from '../../components/Skeleton';
 import { Tabs } from '../../components/Tabs';
-import { spacing } from '../../constants/theme';
 import { useEvent } from '../../navigation/EventContext';
 import type { EventScreenProps } from '../../navigation/types';
 import { useIsOnline } from '../../stores/network';
@@ -68,21 +66,10 @@ export function AgendaScreen({ navigation, route }: EventScreenProps<'Agenda'>) 
         value={tab}
         onChange={value => navigation.setParams({ tab: value })}
       />
-      <QueryView
-        query={agendaQuery}
-        skeleton={
-          <View style={styles.skeleton}>
-            <SkeletonCards heights={SKELETON_HEIGHTS} />
-          </View>
-        }
-      >
+      <QueryView query={agendaQuery} skeleton={<SkeletonCards heights={SKELETON_HEIGHTS} />} isList>
         {agenda => <List agenda={agenda} />}
       </QueryView>
       {isComposing && <AnnouncementSheet onClose={() => setIsComposing(false)} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { flex: 1, overflow: 'hidden', padding: spacing.gutter },
-});

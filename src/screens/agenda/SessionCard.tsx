@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors, radii, spacing } from '../../constants/theme';
 import { findRoomClash, isOutsideEvent, type SessionPhase } from '../../domain/agenda';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatTime } from '../../i18n/formatTime';
 import { useEvent } from '../../navigation/EventContext';
 import { SpeakerAvatar } from './SpeakerAvatar';
@@ -27,6 +28,7 @@ interface SessionCardProps {
 export function SessionCard({ session, agenda, phase, onPress }: SessionCardProps) {
   const { t } = useTranslation();
   const event = useEvent();
+  const isLargeText = useIsLargeText();
   const speakers = agenda.speakers.filter(({ id }) => session.speakerIds.includes(id));
   const isOwner = event.role === 'owner';
   const hasClash = isOwner && findRoomClash(session, agenda.sessions) !== undefined;
@@ -34,8 +36,8 @@ export function SessionCard({ session, agenda, phase, onPress }: SessionCardProp
   const textColor = phase === 'ended' ? colors.textSecondary : colors.text;
 
   return (
-    <Touchable onPress={onPress} style={styles.row}>
-      <View style={styles.times}>
+    <Touchable onPress={onPress} style={isLargeText ? styles.stack : styles.row}>
+      <View style={isLargeText ? styles.stackedTimes : styles.times}>
         <Text variant="labelStrong" color={phase === 'running' ? colors.accentText : textColor}>
           {formatTime(session.startsAt, event.timeZone)}
         </Text>
@@ -43,7 +45,9 @@ export function SessionCard({ session, agenda, phase, onPress }: SessionCardProp
           {formatTime(session.endsAt, event.timeZone)}
         </Text>
       </View>
-      <Card style={[styles.card, phase !== 'upcoming' && styles[phase]]}>
+      <Card
+        style={[styles.card, !isLargeText && styles.fill, phase !== 'upcoming' && styles[phase]]}
+      >
         {(phase === 'running' || hasClash || isOutside) && (
           <View style={styles.chips}>
             {phase === 'running' && (
@@ -86,7 +90,10 @@ export function SessionCard({ session, agenda, phase, onPress }: SessionCardProp
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },
   times: { minWidth: TIME_COLUMN_WIDTH, paddingTop: 14 },
-  card: { flex: 1, gap: 6, paddingHorizontal: 14, paddingVertical: spacing.grid },
+  stack: { gap: 4 },
+  stackedTimes: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.grid },
+  fill: { flex: 1 },
+  card: { gap: 6, paddingHorizontal: 14, paddingVertical: spacing.grid },
   running: { borderColor: colors.accent },
   ended: { backgroundColor: colors.panel },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },

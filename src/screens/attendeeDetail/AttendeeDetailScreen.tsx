@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 import type { Attendee } from '../../api/types';
 import { AttendeeStatusChip, describeTicket } from '../../components/AttendeeRow';
+import { AttendeeGoneState, ListDownloadState } from '../../components/AttendeeStates';
 import { Avatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
-import { EmptyState } from '../../components/EmptyState';
 import { IconWell } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
@@ -39,13 +39,11 @@ export function AttendeeDetailScreen({ route }: EventScreenProps<'AttendeeDetail
   return (
     <Screen title={t('attendeeDetail.title')}>
       {isListComplete ? (
-        <EmptyState
-          icon="user-x"
-          title={t('attendeeDetail.missingTitle')}
-          message={t('attendeeDetail.missingMessage')}
-        />
+        <AttendeeGoneState />
       ) : (
-        <SkeletonCards heights={[170, 130, 200]} />
+        <ListDownloadState>
+          <SkeletonCards heights={[170, 130, 200]} />
+        </ListDownloadState>
       )}
     </Screen>
   );

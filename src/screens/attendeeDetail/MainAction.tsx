@@ -10,7 +10,7 @@ import { useScanFeedback } from '../../components/scanning/useScanFeedback';
 import { useWindowRefusal } from '../../components/scanning/useWindowRefusal';
 import { Text } from '../../components/Text';
 import { showErrorToast, showToast } from '../../components/toast';
-import { colors } from '../../constants/theme';
+import { colors, fontScales } from '../../constants/theme';
 import { getFullName, isCancelled, listAdmissions } from '../../domain/attendees';
 import { findTicketType } from '../../domain/events';
 import { useAction } from '../../hooks/useAction';
@@ -140,7 +140,12 @@ function ActionButton({
   return (
     <>
       {disabledReason && (
-        <Text variant="detail" color={colors.textSecondary} align="center">
+        <Text
+          variant="detail"
+          color={colors.textSecondary}
+          align="center"
+          maxFontSizeMultiplier={fontScales.maxPinned}
+        >
           {disabledReason}
         </Text>
       )}

@@ -37,7 +37,7 @@ export function useAttendeeCommands(attendee: Attendee): AttendeeCommands {
       title: t(`attendeeDetail.${command}.title`),
       message: keepsPayment ? `${message} ${t('attendeeDetail.noRefund')}` : message,
       confirmLabel: t(`attendeeDetail.${command}.label`),
-      cancelLabel: t('attendeeDetail.keep'),
+      cancelLabel: t('common.goBack'),
       isDestructive: command !== 'reissue',
     });
   }

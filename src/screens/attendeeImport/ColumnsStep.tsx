@@ -83,7 +83,11 @@ export function ColumnsStep(props: ColumnsStepProps) {
       footer={
         <>
           {missingRequirement && (
-            <Banner icon="info" message={t(`attendeeImport.missing.${missingRequirement}`)} />
+            <Banner
+              icon="info"
+              message={t(`attendeeImport.missing.${missingRequirement}`)}
+              isPinned
+            />
           )}
           {error && (
             <Banner
@@ -91,6 +95,7 @@ export function ColumnsStep(props: ColumnsStepProps) {
               tone="danger"
               message={describeError(error)}
               action={{ label: t('common.retry'), onPress: props.onRetry }}
+              isPinned
             />
           )}
           <Button

@@ -1,10 +1,11 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconWell } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { sizes } from '../../constants/theme';
 import { joinDetails } from '../../i18n/formatText';
 
 interface FileCardProps {
@@ -16,6 +17,7 @@ interface FileCardProps {
 
 export function FileCard({ name, rowCount, matchedColumnCount, onChange }: FileCardProps) {
   const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < sizes.narrowBreakpoint;
   return (
     <Card isList>
       <ListRow
@@ -24,7 +26,7 @@ export function FileCard({ name, rowCount, matchedColumnCount, onChange }: FileC
           t('attendeeImport.rowCount', { count: rowCount }),
           t('attendeeImport.matchedCount', { count: matchedColumnCount }),
         )}
-        leading={<IconWell name="file-spreadsheet" />}
+        leading={!isNarrow && <IconWell name="file-spreadsheet" />}
         trailing={
           <Button
             label={t('attendeeImport.changeFile')}

@@ -2,10 +2,11 @@ import React, { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Option } from '../../components/ChoiceChips';
 import { Icon } from '../../components/Icon';
+import { OptionSheet } from '../../components/OptionSheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors, radii, spacing, tones } from '../../constants/theme';
-import { OptionSheet } from '../../components/OptionSheet';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 interface MappingRowProps<Value> {
   /** A column header or a ticket name from the file. */
@@ -22,6 +23,7 @@ interface MappingRowProps<Value> {
 export function MappingRow<Value>(props: MappingRowProps<Value>) {
   const { source, detail, options, value, onChange, isLast } = props;
   const [isOpen, setIsOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   const label = options.find(option => option.value === value)?.label ?? '';
   const tone = value === null ? tones.neutral : tones.accent;
   return (
@@ -30,9 +32,9 @@ export function MappingRow<Value>(props: MappingRowProps<Value>) {
         aria-label={`${source}: ${label}`}
         accessibilityHint={detail}
         onPress={() => setIsOpen(true)}
-        style={[styles.row, !isLast && styles.divider]}
+        style={[styles.row, isLargeText && styles.stackedRow, !isLast && styles.divider]}
       >
-        <View style={styles.source}>
+        <View style={isLargeText ? styles.stackedSource : styles.source}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {source}
           </Text>
@@ -40,7 +42,13 @@ export function MappingRow<Value>(props: MappingRowProps<Value>) {
             {detail}
           </Text>
         </View>
-        <View style={[styles.target, { backgroundColor: tone.background }]}>
+        <View
+          style={[
+            styles.target,
+            isLargeText && styles.stackedTarget,
+            { backgroundColor: tone.background },
+          ]}
+        >
           <Text variant="labelStrong" color={tone.text} numberOfLines={2} style={styles.label}>
             {label}
           </Text>
@@ -75,4 +83,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
   },
   label: { flexShrink: 1 },
+  stackedRow: { flexWrap: 'wrap' },
+  stackedSource: { width: '100%' },
+  stackedTarget: { maxWidth: '100%' },
 });

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import React, { useState } from 'react';
 import type { Attendee, Event } from '../../api/types';
+import { AttendeeGoneState } from '../../components/AttendeeStates';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { FormTextField } from '../../components/form/TextField';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { useForm } from '../../components/form/useForm';
@@ -31,11 +31,7 @@ export function AttendeeFormScreen({ route }: EventScreenProps<'AttendeeForm'>) 
   if (attendeeId && attendee?.deletedAt !== null) {
     return (
       <Screen title={t('attendees.editTitle')}>
-        <EmptyState
-          icon="user-x"
-          title={t('attendees.deletedTitle')}
-          message={t('errors.attendee_not_found')}
-        />
+        <AttendeeGoneState />
       </Screen>
     );
   }

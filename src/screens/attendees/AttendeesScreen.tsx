@@ -1,14 +1,12 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
+import { ListDownloadState } from '../../components/AttendeeStates';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState, OfflineState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
 import { SkeletonCards, SkeletonRows } from '../../components/Skeleton';
 import { radii, sizes } from '../../constants/theme';
 import { useEvent } from '../../navigation/EventContext';
 import type { EventScreenProps } from '../../navigation/types';
-import { useIsOnline } from '../../stores/network';
 import { useAttendeeSnapshot, useIsListComplete } from '../../sync/hooks';
 import { useSyncEngine } from '../../sync/SyncEngineContext';
 import { AttendeeActions } from './AttendeeActions';
@@ -34,7 +32,12 @@ export function AttendeesScreen({ route }: EventScreenProps<'Attendees'>) {
     >
       {hasAttendees && <AttendeeList key={preset} initialFilter={FILTER_PRESETS[preset]} />}
       {isEmpty && <NoAttendees />}
-      {!hasAttendees && !isListComplete && <FirstDownload />}
+      {!hasAttendees && !isListComplete && (
+        <ListDownloadState>
+          <SkeletonCards heights={[sizes.control]} radius={radii.dialog} />
+          <SkeletonRows count={8} />
+        </ListDownloadState>
+      )}
     </Screen>
   );
 }
@@ -50,23 +53,5 @@ function NoAttendees() {
     >
       <AttendeeActions />
     </EmptyState>
-  );
-}
-
-function FirstDownload() {
-  const engine = useSyncEngine();
-  const isOnline = useIsOnline();
-  const error = useStore(engine.status, status => (status.isSyncing ? null : status.lastError));
-  if (!isOnline) {
-    return <OfflineState />;
-  }
-  if (error) {
-    return <ErrorState error={error} onRetry={() => engine.syncNow()} />;
-  }
-  return (
-    <>
-      <SkeletonCards heights={[sizes.control]} radius={radii.dialog} />
-      <SkeletonRows count={8} />
-    </>
   );
 }

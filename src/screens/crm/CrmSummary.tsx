@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconWell } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { Totals } from '../../components/Totals';
 import { colors, spacing } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { formatCount } from '../../i18n/formatNumber';
@@ -56,16 +57,12 @@ export function CrmSummary({ status }: { status: CrmStatus }) {
           </Text>
         </View>
       </View>
-      <View style={styles.counts}>
-        {COUNT_NAMES.map(name => (
-          <View key={name} accessible style={styles.count}>
-            <Text variant="title">{formatCount(status[name])}</Text>
-            <Text variant="caption" color={colors.textSecondary}>
-              {t(`crm.${name}`)}
-            </Text>
-          </View>
-        ))}
-      </View>
+      <Totals
+        totals={COUNT_NAMES.map(name => ({
+          label: t(`crm.${name}`),
+          value: formatCount(status[name]),
+        }))}
+      />
       {(state === 'failed' || state === 'retrying') && (
         <Button
           label={t('crm.retry')}
@@ -82,12 +79,4 @@ export function CrmSummary({ status }: { status: CrmStatus }) {
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.grid },
   text: { flex: 1 },
-  counts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    paddingTop: spacing.grid,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
-  count: { flexGrow: 1, alignItems: 'center' },
 });

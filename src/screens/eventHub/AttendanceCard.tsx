@@ -12,8 +12,9 @@ import { Icon } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
 import { SkeletonCards } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { Totals } from '../../components/Totals';
 import { Touchable } from '../../components/Touchable';
-import { colors, sizes, spacing } from '../../constants/theme';
+import { colors, sizes } from '../../constants/theme';
 import { getOpeningTime } from '../../domain/events';
 import { listModes } from '../../domain/formats';
 import { countSeats, getCapacityLeft } from '../../domain/seats';
@@ -56,6 +57,18 @@ export function AttendanceCard({ status }: { status: EventStatus }) {
     virtual: { value: counts.online, total: counts.virtualTickets },
   };
   const note = describeProgress(event, status, counts.registered - counts.attended);
+  const totals = [
+    { label: t('eventHub.registered'), value: formatCount(counts.registered) },
+    {
+      label: isVirtual ? t('eventHub.joined') : t('eventHub.checkedIn'),
+      value: formatCount(counts.attended),
+    },
+    {
+      label: seatsLeft < 0 ? t('eventHub.overCapacity') : t('eventHub.seatsLeft'),
+      value: seatsLeft === Infinity ? t('eventHub.noLimit') : formatCount(Math.abs(seatsLeft)),
+      color: seatsLeft < 0 ? colors.danger : undefined,
+    },
+  ];
   return (
     <Card>
       <View style={styles.progress}>
@@ -74,18 +87,7 @@ export function AttendanceCard({ status }: { status: EventStatus }) {
           )}
         </View>
       </View>
-      <View style={styles.totals}>
-        <Total label={t('eventHub.registered')} value={formatCount(counts.registered)} />
-        <Total
-          label={isVirtual ? t('eventHub.joined') : t('eventHub.checkedIn')}
-          value={formatCount(counts.attended)}
-        />
-        <Total
-          label={seatsLeft < 0 ? t('eventHub.overCapacity') : t('eventHub.seatsLeft')}
-          value={seatsLeft === Infinity ? t('eventHub.noLimit') : formatCount(Math.abs(seatsLeft))}
-          color={seatsLeft < 0 ? colors.danger : undefined}
-        />
-      </View>
+      <Totals totals={totals} />
     </Card>
   );
 }
@@ -151,19 +153,6 @@ function ModeBar({ mode, value, total }: { mode: AttendanceMode; value: number; 
   );
 }
 
-function Total({ label, value, color }: { label: string; value: string; color?: string }) {
-  return (
-    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.total}>
-      <Text variant="title" color={color} align="center">
-        {value}
-      </Text>
-      <Text variant="caption" color={colors.textSecondary} align="center">
-        {label}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   progress: { flexDirection: 'row', alignItems: 'center', gap: 18 },
   ringText: { alignItems: 'center' },
@@ -171,12 +160,4 @@ const styles = StyleSheet.create({
   bar: { justifyContent: 'center', gap: 6, minHeight: sizes.touchTarget, paddingVertical: 4 },
   barText: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   barName: { flexGrow: 1 },
-  totals: {
-    flexDirection: 'row',
-    marginTop: 2,
-    paddingTop: spacing.grid,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
-  total: { flex: 1 },
 });

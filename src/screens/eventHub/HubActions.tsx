@@ -8,15 +8,13 @@ import { Button, type ButtonProps } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { confirmAction } from '../../components/confirmation';
 import { showToast } from '../../components/toast';
+import { sizes } from '../../constants/theme';
 import { offersMode } from '../../domain/events';
 import { canPublish } from '../../domain/formats';
 import { useAction } from '../../hooks/useAction';
 import { useEvent } from '../../navigation/EventContext';
 import { useIsOnline } from '../../stores/network';
 import { useAttendeeSnapshot } from '../../sync/hooks';
-
-/** Below this window width, two buttons fit on one line only if the second has no icon. */
-const MIN_TWO_ICON_WIDTH = 360;
 
 /** Returns the buttons that are pinned below the hub, or null when the role has none. */
 export function getHubActions(event: Event, status: EventStatus): ReactNode {
@@ -127,7 +125,8 @@ function EndedActions() {
   );
 }
 
+/** In a narrow window, two buttons fit on one line only if the second has no icon. */
 function SecondaryButton({ icon, ...props }: ButtonProps) {
-  const hasIcon = useWindowDimensions().width >= MIN_TWO_ICON_WIDTH;
+  const hasIcon = useWindowDimensions().width >= sizes.narrowBreakpoint;
   return <Button {...props} variant="outlined" icon={hasIcon ? icon : undefined} />;
 }

@@ -5,7 +5,7 @@ import { EventStatusChip } from '../../components/EventChips';
 import { EventCover } from '../../components/EventCover';
 import { SyncBadge } from '../../components/SyncBadge';
 import { Text } from '../../components/Text';
-import { colors } from '../../constants/theme';
+import { colors, fontScales } from '../../constants/theme';
 import { joinDetails } from '../../i18n/formatText';
 import { formatEventSchedule } from '../../i18n/formatTime';
 import { useEvent } from '../../navigation/EventContext';
@@ -21,7 +21,12 @@ export function HubCover() {
         {!event.erasedAt && <SyncBadge />}
       </View>
       <View style={styles.text}>
-        <Text variant="title" role="heading" color={colors.textInverse}>
+        <Text
+          variant="title"
+          role="heading"
+          color={colors.textInverse}
+          maxFontSizeMultiplier={fontScales.large}
+        >
           {event.name}
         </Text>
         <Text variant="label" color={colors.textInverse}>
@@ -33,6 +38,12 @@ export function HubCover() {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 8,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   text: { gap: 2, marginTop: 2 },
 });

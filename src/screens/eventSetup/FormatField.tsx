@@ -7,7 +7,8 @@ import { FieldFrame } from '../../components/form/FieldFrame';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { colors, radii } from '../../constants/theme';
+import { colors, radii, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 const FORMATS: EventFormat[] = ['in_person', 'virtual', 'hybrid'];
 
@@ -19,9 +20,14 @@ interface FormatFieldProps {
 export function FormatField({ value, onChange }: FormatFieldProps) {
   const { t } = useTranslation();
   const label = t('eventSetup.fields.format');
+  const isLargeText = useIsLargeText();
   return (
     <FieldFrame label={label} hint={t(`eventSetup.formatHint.${value}`)}>
-      <View role="radiogroup" aria-label={label} style={styles.options}>
+      <View
+        role="radiogroup"
+        aria-label={label}
+        style={[styles.options, !isLargeText && styles.columns]}
+      >
         {FORMATS.map(format => {
           const isSelected = format === value;
           const color = isSelected ? colors.accentText : colors.text;
@@ -31,7 +37,11 @@ export function FormatField({ value, onChange }: FormatFieldProps) {
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(format)}
-              style={[styles.option, isSelected && styles.selectedOption]}
+              style={[
+                styles.option,
+                isLargeText ? styles.line : styles.column,
+                isSelected && styles.selectedOption,
+              ]}
             >
               <Icon name={FORMAT_ICONS[format]} size={24} color={color} />
               <Text variant="labelStrong" color={color} align="center">
@@ -51,17 +61,17 @@ export function FormatField({ value, onChange }: FormatFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', gap: 8 },
+  options: { gap: 8 },
+  columns: { flexDirection: 'row' },
   option: {
-    flex: 1,
     alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 4,
     paddingVertical: 14,
     borderWidth: 2,
     borderColor: colors.border,
     borderRadius: radii.tile,
   },
+  column: { flex: 1, gap: 6, paddingHorizontal: 4 },
+  line: { flexDirection: 'row', gap: spacing.grid, paddingHorizontal: spacing.card },
   selectedOption: { borderColor: colors.accent, backgroundColor: colors.accentWell },
   mark: { position: 'absolute', top: 5, right: 5 },
 });

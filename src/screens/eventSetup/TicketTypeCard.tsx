@@ -12,6 +12,7 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/theme';
 import { listModes } from '../../domain/formats';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { SectionProps } from './EventForm';
 import type { TicketTypeValues } from './formValues';
 
@@ -27,6 +28,7 @@ export function TicketTypeCard({ form, ticketType, index, currency }: TicketType
   const path = `ticketTypes.${index}`;
   const otherTypes = values.ticketTypes.filter(({ id }) => id !== ticketType.id);
   const title = ticketType.name.trim() || t('eventSetup.newTicketType');
+  const fieldStyle = useIsLargeText() ? styles.fullWidth : styles.fill;
 
   return (
     <Card role="group" aria-label={title} style={styles.card}>
@@ -59,7 +61,7 @@ export function TicketTypeCard({ form, ticketType, index, currency }: TicketType
         maxLength={60}
       />
       <View style={styles.row}>
-        <View style={styles.fill}>
+        <View style={fieldStyle}>
           <FormTextField
             form={form}
             name={`${path}.price`}
@@ -72,7 +74,7 @@ export function TicketTypeCard({ form, ticketType, index, currency }: TicketType
             }
           />
         </View>
-        <View style={styles.fill}>
+        <View style={fieldStyle}>
           <FormTextField
             form={form}
             name={`${path}.quota`}
@@ -96,6 +98,7 @@ export function TicketTypeCard({ form, ticketType, index, currency }: TicketType
 const styles = StyleSheet.create({
   card: { paddingBottom: 4 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.grid },
-  row: { flexDirection: 'row', gap: spacing.grid },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.grid },
   fill: { flex: 1 },
+  fullWidth: { width: '100%' },
 });

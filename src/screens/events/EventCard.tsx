@@ -7,7 +7,7 @@ import { EventFormatChip, EventStatusChip } from '../../components/EventChips';
 import { EventCover } from '../../components/EventCover';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { colors } from '../../constants/theme';
+import { colors, fontScales } from '../../constants/theme';
 import { joinDetails } from '../../i18n/formatText';
 import { formatEventSchedule } from '../../i18n/formatTime';
 
@@ -24,14 +24,22 @@ export function EventCard({ event }: { event: Event }) {
       : registered > 0 && t('events.registered', { count: registered }),
   );
   return (
-    <Touchable onPress={() => navigation.navigate('Event', { eventId: event.id })}>
+    <Touchable
+      onPress={() => navigation.navigate('Event', { eventId: event.id })}
+      style={styles.target}
+    >
       <EventCover eventId={event.id} style={styles.cover}>
         <View style={styles.chips}>
           <EventStatusChip event={event} />
           <EventFormatChip format={event.format} />
         </View>
         <View style={styles.text}>
-          <Text variant="title" color={colors.textInverse} numberOfLines={3}>
+          <Text
+            variant="title"
+            color={colors.textInverse}
+            numberOfLines={3}
+            maxFontSizeMultiplier={fontScales.large}
+          >
             {event.name}
           </Text>
           <Text variant="label" color={colors.textInverse}>
@@ -49,7 +57,8 @@ export function EventCard({ event }: { event: Event }) {
 }
 
 const styles = StyleSheet.create({
-  cover: { minHeight: EVENT_CARD_HEIGHT },
+  target: { flexGrow: 1 },
+  cover: { flexGrow: 1, minHeight: EVENT_CARD_HEIGHT },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   text: { gap: 2 },
 });

@@ -8,7 +8,7 @@ import { ConnectionBanner } from '../../components/ConnectionBanner';
 import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { colors, fontScales, radii, sizes, spacing } from '../../constants/theme';
 import { useUser } from '../../navigation/UserContext';
 
 const SEARCH_OVERLAP = sizes.control / 2;
@@ -26,18 +26,23 @@ export function EventsHeader({ query, onQueryChange }: EventsHeaderProps) {
   return (
     <>
       <View style={[styles.band, { paddingTop: insets.top + 8 }]}>
-        <Text variant="headline" role="heading">
-          {t('events.appName')}
-        </Text>
-        <Touchable aria-label={t('events.account')} onPress={() => navigation.navigate('Account')}>
-          <Avatar
-            name={user.displayName}
-            size={sizes.touchTarget}
-            backgroundColor={colors.surface}
-          />
-        </Touchable>
+        <View style={[styles.content, styles.titleRow]}>
+          <Text variant="headline" role="heading" maxFontSizeMultiplier={fontScales.maxPinned}>
+            {t('events.appName')}
+          </Text>
+          <Touchable
+            aria-label={t('events.account')}
+            onPress={() => navigation.navigate('Account')}
+          >
+            <Avatar
+              name={user.displayName}
+              size={sizes.touchTarget}
+              backgroundColor={colors.surface}
+            />
+          </Touchable>
+        </View>
       </View>
-      <View style={styles.search}>
+      <View style={[styles.content, styles.search]}>
         <SearchField placeholder={t('events.search')} value={query} onChangeText={onQueryChange} />
         <ConnectionBanner />
       </View>
@@ -46,20 +51,18 @@ export function EventsHeader({ query, onQueryChange }: EventsHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  band: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+  content: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
     paddingHorizontal: spacing.gutter,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  band: {
     paddingBottom: SEARCH_OVERLAP + 14,
     borderBottomLeftRadius: radii.dialog,
     borderBottomRightRadius: radii.dialog,
     backgroundColor: colors.accent,
   },
-  search: {
-    gap: spacing.grid,
-    marginTop: -SEARCH_OVERLAP,
-    paddingHorizontal: spacing.gutter,
-    paddingBottom: 8,
-  },
+  search: { gap: spacing.grid, marginTop: -SEARCH_OVERLAP, paddingBottom: 8 },
 });

@@ -34,7 +34,8 @@ function EventsScreen({ isPast }: { isPast: boolean }) {
   const refresh = useRefresh(refetch);
   const now = useNow();
   const [query, setQuery] = useState('');
-  const columnCount = useWindowDimensions().width >= sizes.wideBreakpoint ? 2 : 1;
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = width / fontScale >= sizes.wideBreakpoint ? 2 : 1;
 
   useFocusEffect(
     useCallback(() => {
@@ -45,41 +46,52 @@ function EventsScreen({ isPast }: { isPast: boolean }) {
   return (
     <View style={styles.screen}>
       <EventsHeader query={query} onQueryChange={setQuery} />
-      <QueryView
-        query={eventsQuery}
-        skeleton={
-          <View style={styles.skeleton}>
-            <SkeletonCards heights={SKELETON_HEIGHTS} radius={radii.cover} />
-          </View>
-        }
-      >
-        {events => (
-          <FlatList
-            key={columnCount}
-            data={selectEvents(events, isPast, query, now)}
-            numColumns={columnCount}
-            renderItem={({ item }) => (
-              <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-                <EventCard event={item} />
-              </View>
-            )}
-            ListEmptyComponent={
-              <NoEvents isPast={isPast} hasEvents={events.length > 0} query={query.trim()} />
-            }
-            contentContainerStyle={styles.list}
-            keyboardShouldPersistTaps="handled"
-            {...refresh}
+      <View style={styles.body}>
+        <QueryView
+          query={eventsQuery}
+          skeleton={<EventsSkeleton columnCount={columnCount} />}
+          isList
+        >
+          {events => (
+            <FlatList
+              key={columnCount}
+              data={selectEvents(events, isPast, query, now)}
+              numColumns={columnCount}
+              renderItem={({ item }) => (
+                <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+                  <EventCard event={item} />
+                </View>
+              )}
+              ListEmptyComponent={
+                <NoEvents isPast={isPast} hasEvents={events.length > 0} query={query.trim()} />
+              }
+              contentContainerStyle={styles.list}
+              keyboardShouldPersistTaps="handled"
+              {...refresh}
+            />
+          )}
+        </QueryView>
+        {Boolean(eventsQuery.data?.length) && (
+          <Button
+            label={t('events.newEvent')}
+            icon="plus"
+            onPress={() => navigation.navigate('NewEvent')}
+            style={styles.newEventButton}
           />
         )}
-      </QueryView>
-      {Boolean(eventsQuery.data?.length) && (
-        <Button
-          label={t('events.newEvent')}
-          icon="plus"
-          onPress={() => navigation.navigate('NewEvent')}
-          style={styles.newEventButton}
-        />
-      )}
+      </View>
+    </View>
+  );
+}
+
+function EventsSkeleton({ columnCount }: { columnCount: number }) {
+  return (
+    <View style={styles.skeleton}>
+      {Array.from({ length: columnCount }, (_, index) => (
+        <View key={index} style={styles.skeletonColumn}>
+          <SkeletonCards heights={SKELETON_HEIGHTS} radius={radii.cover} />
+        </View>
+      ))}
     </View>
   );
 }
@@ -129,8 +141,10 @@ function NoEvents(props: { isPast: boolean; hasEvents: boolean; query: string })
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.surface },
-  skeleton: { flex: 1, overflow: 'hidden', paddingHorizontal: spacing.gutter, paddingTop: 8 },
-  list: { flexGrow: 1, paddingHorizontal: spacing.gutter - 8, paddingBottom: 76 },
+  body: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth },
+  skeleton: { flexDirection: 'row', gap: spacing.card },
+  skeletonColumn: { flex: 1 },
+  list: { flexGrow: 1, paddingHorizontal: spacing.gutter - 8, paddingBottom: 84 },
   cell: { padding: 8 },
   newEventButton: {
     position: 'absolute',

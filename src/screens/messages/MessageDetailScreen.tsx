@@ -10,6 +10,7 @@ import {
 } from '../../api/messages';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { confirmAction } from '../../components/confirmation';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
@@ -38,7 +39,7 @@ export function MessageDetailScreen({ route }: EventScreenProps<'MessageDetail'>
       offlineMessage={t('messages.offline')}
       footer={hasActions && <MessageActions message={message} />}
     >
-      <QueryView query={query}>
+      <QueryView query={query} isList>
         {() =>
           message ? (
             <DeliveryList
@@ -125,7 +126,7 @@ function MessageActions({ message }: { message: Message }) {
     );
   }
   return (
-    <>
+    <ButtonRow>
       {message.kind === 'composed' && (
         <Button
           label={t('common.edit')}
@@ -141,7 +142,7 @@ function MessageActions({ message }: { message: Message }) {
         isLoading={cancel.isRunning}
         onPress={cancel.run}
       />
-    </>
+    </ButtonRow>
   );
 }
 

@@ -41,7 +41,7 @@ export function MessagesScreen({ navigation }: EventScreenProps<'Messages'>) {
           onChange={setTab}
         />
         <View style={styles.banner}>
-          <EventStateBanner />
+          <EventStateBanner isPinned />
         </View>
       </View>
       {tab === 'log' ? (

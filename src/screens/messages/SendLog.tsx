@@ -25,14 +25,7 @@ export function SendLog({ onShowAutomations }: { onShowAutomations(): void }) {
   const query = useMessages(useEvent().id, { isLive: useIsFocused() });
   const refresh = useRefresh(query.refetch);
   return (
-    <QueryView
-      query={query}
-      skeleton={
-        <View style={styles.skeleton}>
-          <SkeletonCards heights={[136, 136, 136]} />
-        </View>
-      }
-    >
+    <QueryView query={query} skeleton={<SkeletonCards heights={[136, 136, 136]} />} isList>
       {messages => (
         <SectionList
           sections={groupMessages(messages)}
@@ -124,5 +117,4 @@ const styles = StyleSheet.create({
   list: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.grid },
   nextReminder: { marginVertical: 8 },
   row: { marginBottom: spacing.grid },
-  skeleton: { flex: 1, overflow: 'hidden', paddingHorizontal: spacing.gutter, paddingTop: 8 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { type PaymentStatement, usePaymentSettings, usePaymentStatement } from '../../api/payments';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
@@ -32,7 +33,7 @@ export function AttendeePaymentsScreen({
   const isProviderConfigured = usePaymentSettings().data?.isProviderConfigured;
 
   const footer = query.data && query.data.amountOwedCents > 0 && (
-    <>
+    <ButtonRow>
       <RecordPaymentButton attendeeId={attendeeId} statement={query.data} />
       {isProviderConfigured && (
         <Button
@@ -43,7 +44,7 @@ export function AttendeePaymentsScreen({
           onPress={() => navigation.navigate('PaymentLink', { attendeeId })}
         />
       )}
-    </>
+    </ButtonRow>
   );
   return (
     <Screen

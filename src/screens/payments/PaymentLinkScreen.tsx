@@ -7,6 +7,7 @@ import type { Attendee } from '../../api/types';
 import { describeTicket } from '../../components/AttendeeRow';
 import { AttendeeGoneState, AttendeeSyncingState } from '../../components/AttendeeStates';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
@@ -116,7 +117,7 @@ function PaidView({ attendee }: { attendee: Attendee }) {
   });
 
   const footer = (
-    <>
+    <ButtonRow>
       {isInPerson && !isAdmitted && (
         <Button
           label={t('payments.checkIn')}
@@ -133,7 +134,7 @@ function PaidView({ attendee }: { attendee: Attendee }) {
         />
       )}
       <Button label={t('common.done')} variant="outlined" onPress={navigation.goBack} />
-    </>
+    </ButtonRow>
   );
   return (
     <Screen title={t('payments.linkTitle')} footer={footer}>
