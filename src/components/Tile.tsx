@@ -1,6 +1,7 @@
 import React from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, radii, shadows, sizes, type Tone } from '../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, shadows, type Tone } from '../constants/theme';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { type IconName, IconWell } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,7 +15,7 @@ interface TileProps {
 }
 
 export function Tile({ icon, title, subtitle, tone, onPress }: TileProps) {
-  const isNarrow = useWindowDimensions().width < sizes.narrowBreakpoint;
+  const isNarrow = useIsNarrowWindow();
   return (
     <Touchable onPress={onPress} style={[styles.tile, !isNarrow && styles.row]}>
       <IconWell name={icon} tone={tone} />

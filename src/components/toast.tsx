@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   bar: { alignSelf: 'stretch', width: 5, minHeight: 24, borderRadius: radii.pill },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 });

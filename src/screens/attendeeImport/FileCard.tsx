@@ -1,11 +1,11 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconWell } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { sizes } from '../../constants/theme';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { joinDetails } from '../../i18n/formatText';
 
 interface FileCardProps {
@@ -17,7 +17,7 @@ interface FileCardProps {
 
 export function FileCard({ name, rowCount, matchedColumnCount, onChange }: FileCardProps) {
   const { t } = useTranslation();
-  const isNarrow = useWindowDimensions().width < sizes.narrowBreakpoint;
+  const isNarrow = useIsNarrowWindow();
   return (
     <Card isList>
       <ListRow

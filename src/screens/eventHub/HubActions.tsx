@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import React, { type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { publishEvent } from '../../api/events';
 import type { Event, EventStatus } from '../../api/types';
-import { Button, type ButtonProps } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { confirmAction } from '../../components/confirmation';
+import { SecondaryButton } from '../../components/SecondaryButton';
 import { showToast } from '../../components/toast';
-import { sizes } from '../../constants/theme';
 import { offersMode } from '../../domain/events';
 import { canPublish } from '../../domain/formats';
 import { useAction } from '../../hooks/useAction';
@@ -123,10 +122,4 @@ function EndedActions() {
       />
     </ButtonRow>
   );
-}
-
-/** In a narrow window, two buttons fit on one line only if the second has no icon. */
-function SecondaryButton({ icon, ...props }: ButtonProps) {
-  const hasIcon = useWindowDimensions().width >= sizes.narrowBreakpoint;
-  return <Button {...props} variant="outlined" icon={hasIcon ? icon : undefined} />;
 }

@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.panel,
     backgroundColor: colors.panel,
   },
-  line: { flexDirection: 'row', gap: 10 },
-  lineText: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  lineText: { flex: 1, minWidth: 0 },
 });

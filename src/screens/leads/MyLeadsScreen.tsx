@@ -14,6 +14,7 @@ import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { SecondaryButton } from '../../components/SecondaryButton';
 import { spacing } from '../../constants/theme';
 import type { LeadEntry } from '../../domain/leads';
 import { normalizeText } from '../../domain/searchAttendees';
@@ -46,10 +47,9 @@ export function MyLeadsScreen({ navigation }: EventScreenProps<'MyLeads'>) {
       footer={
         <ButtonRow>
           <Button label={t('sponsors.scanBadge')} icon="scan-line" onPress={navigation.goBack} />
-          <Button
+          <SecondaryButton
             label={t('sponsors.export')}
             icon="share"
-            variant="outlined"
             isDisabled={!isOnline || !query.data?.leads.length}
             isLoading={csvExport.isRunning}
             onPress={csvExport.run}

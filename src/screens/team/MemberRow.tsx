@@ -4,10 +4,12 @@ import type { Member } from '../../api/members';
 import { Avatar } from '../../components/Avatar';
 import { Chip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useNow } from '../../hooks/useNow';
 import { joinDetails } from '../../i18n/formatText';
 import { formatRecentTime } from '../../i18n/formatTime';
 import { useUser } from '../../navigation/UserContext';
+import { useIsOnline } from '../../stores/network';
 
 /** A phone syncs every 30 s, so one that is silent for longer than this is offline or closed. */
 const ACTIVE_WINDOW_MS = 120_000;
@@ -23,6 +25,7 @@ export function MemberRow({ member, isLast, onPress }: MemberRowProps) {
   const isSelf = member.userId === useUser().id;
   const [lastSyncTime] = member.deviceSyncTimes;
   const phoneCount = member.deviceSyncTimes.length;
+  const isNarrow = useIsNarrowWindow();
   return (
     <ListRow
       title={isSelf ? t('team.selfName', { name }) : name}
@@ -31,7 +34,7 @@ export function MemberRow({ member, isLast, onPress }: MemberRowProps) {
         lastSyncTime ? describeSync(lastSyncTime) : t('team.neverSynced'),
         phoneCount > 1 && t('team.phoneCount', { count: phoneCount }),
       )}
-      leading={<Avatar name={name} />}
+      leading={!isNarrow && <Avatar name={name} />}
       trailing={lastSyncTime ? <ActivityChip syncedAt={lastSyncTime} /> : <InvitedChip />}
       isLast={isLast}
       onPress={onPress}
@@ -47,8 +50,14 @@ export function describeSync(syncedAt: string): string {
   return t('team.syncedAt', { time: formatRecentTime(syncedAt) });
 }
 
+/** Renders nothing offline, where the saved `syncedAt` does not say who is active now. */
 export function ActivityChip({ syncedAt }: { syncedAt: string }) {
-  return useNow() - Date.parse(syncedAt) < ACTIVE_WINDOW_MS ? (
+  const isOnline = useIsOnline();
+  const isActive = useNow() - Date.parse(syncedAt) < ACTIVE_WINDOW_MS;
+  if (!isOnline) {
+    return null;
+  }
+  return isActive ? (
     <Chip tone="success" icon="cloud-check" label={t('team.active')} />
   ) : (
     <Chip icon="cloud-off" label={t('team.inactive')} />
