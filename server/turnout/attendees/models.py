@@ -120,6 +120,11 @@ class Attendee(UUIDModel):
                 condition=Q(payment_status=PaymentStatus.PENDING),
                 name="attendee_unpaid",
             ),
+            models.Index(
+                fields=["ticket_type"],
+                condition=Q(deleted_at=None, status__in=SEAT_HOLDING_STATUSES),
+                name="attendee_seated",
+            ),
         ]
 
     @property

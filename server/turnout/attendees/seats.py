@@ -4,11 +4,18 @@ from functools import cached_property
 from math import inf
 from uuid import UUID
 
-from django.db.models import Count
+from django.db.models import Func, IntegerField, OuterRef, Subquery
 
 from turnout.attendees.models import Attendee, AttendeeStatus, PaymentStatus
 from turnout.core.errors import ConflictError
 from turnout.events.models import AttendanceMode, Event, EventFormat, TicketType
+
+# A subquery for each ticket type reads only the partial index of seat holders.
+SEAT_COUNT = Subquery(
+    Attendee.objects.filter_seat_holders()
+    .filter(ticket_type=OuterRef("pk"))
+    .values(count=Func(template="COUNT(*)", output_field=IntegerField()))
+)
 
 
 class SeatLedger:
@@ -25,9 +32,7 @@ class SeatLedger:
     @cached_property
     def _stored_seats(self) -> Counter[tuple[UUID, str]]:
         """The counts by ticket type id and attendance mode, read in one query."""
-        seat_holders = self.event.attendees.filter_seat_holders()
-        groups = seat_holders.values_list("ticket_type_id", "ticket_type__attendance_mode")
-        rows = groups.annotate(count=Count("*"))
+        rows = self.event.ticket_types.values_list("id", "attendance_mode", SEAT_COUNT)
         return Counter({(ticket_type_id, mode): count for ticket_type_id, mode, count in rows})
 
     def count_seats_left(self, ticket_type: TicketType) -> int | None:

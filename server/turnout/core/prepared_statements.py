@@ -1,5 +1,5 @@
 import psycopg
-from django.db import connection
+from django.db import DEFAULT_DB_ALIAS, connections
 from django.db.backends.utils import CursorWrapper
 
 
@@ -8,6 +8,7 @@ def open_prepared_cursor() -> CursorWrapper:
 
     Django's own cursors bind parameters on the client, so PostgreSQL parses each statement anew.
     """
+    connection = connections[DEFAULT_DB_ALIAS]
     if connection.queries_logged:
         # Django's query log cannot read the SQL of a prepared statement.
         return connection.cursor()
