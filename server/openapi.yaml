@@ -3386,8 +3386,6 @@ components:
         eventId:
           type: string
           format: uuid
-        title:
-          type: string
         fileUrl:
           type: string
           nullable: true
@@ -3395,6 +3393,9 @@ components:
             personal.
         isEnabled:
           type: boolean
+        title:
+          type: string
+          maxLength: 60
         signerName:
           type: string
           maxLength: 80
@@ -3565,8 +3566,6 @@ components:
         eventId:
           type: string
           format: uuid
-        title:
-          type: string
         fileUrl:
           type: string
           nullable: true
@@ -3578,6 +3577,8 @@ components:
           - link
           type: string
           x-spec-enum-id: 0fec9947fe664cd5
+        title:
+          type: string
         audience:
           enum:
           - registered

@@ -1,11 +1,10 @@
-import base64
 from typing import Any
 
 from django.core.validators import URLValidator
 from rest_framework import serializers
 
 from turnout.content.models import LISTED_KINDS, ContentAudience, ContentKind
-from turnout.core.serializers import LineField, Serializer
+from turnout.core.serializers import Base64Field, LineField, Serializer
 
 
 def build_url_field() -> serializers.CharField:
@@ -21,13 +20,7 @@ class NewContentItemSerializer(Serializer):
     audience = serializers.ChoiceField(ContentAudience.choices, required=False)
     file_url = build_url_field()
     file_name = LineField(max_length=200, required=False)
-    content_base64 = serializers.CharField(source="content", required=False)
-
-    def validate_content_base64(self, text: str) -> bytes:
-        try:
-            return base64.b64decode(text, validate=True)
-        except ValueError:
-            raise serializers.ValidationError("The value is not base64.") from None
+    content_base64 = Base64Field(source="content", required=False)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if attrs.keys() & {"file_url", "file_name", "content"} not in (
@@ -50,7 +43,6 @@ class ContentItemChangesSerializer(Serializer):
 class BaseContentItemSerializer(Serializer):
     id = serializers.UUIDField()
     event_id = serializers.UUIDField()
-    title = serializers.CharField()
     file_url = serializers.CharField(
         allow_null=True,
         help_text="Null for an upload and for the certificate, whose address is personal.",
@@ -59,6 +51,7 @@ class BaseContentItemSerializer(Serializer):
 
 class ContentItemSerializer(BaseContentItemSerializer):
     kind = serializers.ChoiceField(LISTED_KINDS)
+    title = serializers.CharField()
     audience = serializers.ChoiceField(ContentAudience.choices)
     file_name = serializers.CharField(allow_null=True)
     byte_count = serializers.IntegerField(allow_null=True)

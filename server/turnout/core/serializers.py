@@ -1,8 +1,10 @@
+import base64
 from datetime import UTC, datetime
 from typing import Any
 
 from djangorestframework_camel_case.util import underscoreize
 from rest_framework import serializers
+from rest_framework.fields import empty
 from rest_framework.request import Request
 
 MIN_INSTANT = datetime(1970, 1, 1, tzinfo=UTC)
@@ -30,6 +32,28 @@ class LineField(serializers.CharField):
 
     def to_internal_value(self, data: Any) -> str:
         return " ".join(super().to_internal_value(data).split())
+
+
+class Base64Field(serializers.CharField):
+    """Validates to the decoded bytes."""
+
+    default_error_messages = {"invalid": "The value is not base64."}
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(**kwargs)
+        # CharField's validators visit each character in Python, which takes a second for 10 MB.
+        self.validators = []
+
+    def run_validation(self, data: Any = empty) -> Any:
+        # CharField returns "" for blank input without calling `to_internal_value`.
+        return super().run_validation(data) or b""
+
+    def to_internal_value(self, data: Any) -> bytes:  # type: ignore[override]
+        text = super().to_internal_value(data)
+        try:
+            return base64.b64decode("".join(text.split()), validate=True)
+        except ValueError:
+            self.fail("invalid")
 
 
 class EmailField(serializers.EmailField):

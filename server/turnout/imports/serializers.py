@@ -1,4 +1,3 @@
-import base64
 from typing import Any
 from uuid import UUID
 
@@ -6,7 +5,7 @@ from rest_framework import serializers
 
 from turnout.attendees.models import AttendeeStatus
 from turnout.core.exports import FileSerializer
-from turnout.core.serializers import LineField, Serializer
+from turnout.core.serializers import Base64Field, LineField, Serializer
 from turnout.imports.rows import SkipReason
 from turnout.imports.tables import MAX_COLUMN_COUNT
 from turnout.imports.vocabulary import ImportField
@@ -27,7 +26,7 @@ class ImportTicketMappingSerializer(Serializer):
 
 class ImportSerializer(Serializer):
     file_name = LineField(max_length=255)
-    content_base64 = serializers.CharField(allow_blank=True)
+    content_base64 = Base64Field(allow_blank=True)
     dry_run = serializers.BooleanField()
     column_mapping = serializers.ListField(
         child=ImportColumnMappingSerializer(),
@@ -55,12 +54,6 @@ class ImportSerializer(Serializer):
     send_invitations = serializers.BooleanField(
         required=False, help_text="Sends invited rows an invitation, and registered rows a pass."
     )
-
-    def validate_content_base64(self, text: str) -> bytes:
-        try:
-            return base64.b64decode("".join(text.split()), validate=True)
-        except ValueError as error:
-            raise serializers.ValidationError("The value is not base64.") from error
 
     def validate_column_mapping(self, items: list[dict[str, Any]]) -> dict[int, ImportField]:
         return {item["column_index"]: ImportField(item["field"]) for item in items}

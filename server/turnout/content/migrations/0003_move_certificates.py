@@ -8,7 +8,7 @@ COPIED_FIELDS = ["event_id", "is_enabled", "title", "signer_name", "signer_role"
 
 
 def move_settings_to_items(apps: Apps, schema_editor: BaseDatabaseSchemaEditor) -> None:
-    settings = apps.get_model("content", "CertificateSettings").objects.all()
+    settings = apps.get_model("content", "CertificateSettings").objects.all()  # type: ignore[misc]
     items = apps.get_model("content", "ContentItem").objects
     for fields in settings.values(*COPIED_FIELDS):
         item_id = uuid5(fields["event_id"], "certificate")
@@ -17,7 +17,7 @@ def move_settings_to_items(apps: Apps, schema_editor: BaseDatabaseSchemaEditor) 
 
 
 def move_items_to_settings(apps: Apps, schema_editor: BaseDatabaseSchemaEditor) -> None:
-    settings = apps.get_model("content", "CertificateSettings").objects
+    settings = apps.get_model("content", "CertificateSettings").objects  # type: ignore[misc]
     items = apps.get_model("content", "ContentItem").objects.filter(kind="certificate")
     for fields in items.values(*COPIED_FIELDS):
         settings.create(**fields)
