@@ -18,6 +18,8 @@ export const eventHub = {
   opensAt: 'Opens {{time}}',
   expected: '{{count, number}} still to come',
   noShows: '{{count, number}} didn’t come',
+  invited_one: '1 invited guest hasn’t replied',
+  invited_other: '{{count, number}} invited guests haven’t replied',
 
   attendees: 'Attendees',
   people_zero: 'Nobody yet',
@@ -38,7 +40,7 @@ export const eventHub = {
   publishMessage: 'From now on, each guest you add gets their pass. You can still edit the event.',
   publishWithGuests: 'Guests on your list hear from you now. You can still edit the event.',
   publishConfirm: 'Publish now',
-  published: 'Your event is out',
+  published: 'Event published',
   seeResults: 'See results',
   runAgain: 'Run it again',
 

@@ -14,7 +14,8 @@ import { SkeletonCards } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { Totals } from '../../components/Totals';
 import { Touchable } from '../../components/Touchable';
-import { colors, sizes } from '../../constants/theme';
+import { colors, sizes, spacing } from '../../constants/theme';
+import { isCancelled } from '../../domain/attendees';
 import { getOpeningTime } from '../../domain/events';
 import { listModes } from '../../domain/formats';
 import { countSeats, getCapacityLeft } from '../../domain/seats';
@@ -39,6 +40,10 @@ export function AttendanceCard({ status }: { status: EventStatus }) {
   const seatsLeft = useMemo(
     () => getCapacityLeft(event, countSeats(attendees)),
     [event, attendees],
+  );
+  const invitedCount = useMemo(
+    () => attendees.filter(item => item.status === 'invited' && !isCancelled(item)).length,
+    [attendees],
   );
   const isListComplete = useIsListComplete();
   const { connection } = useSyncSummary();
@@ -88,6 +93,11 @@ export function AttendanceCard({ status }: { status: EventStatus }) {
         </View>
       </View>
       <Totals totals={totals} />
+      {invitedCount > 0 && (
+        <Text variant="caption" color={colors.textSecondary} align="center" style={styles.invited}>
+          {t('eventHub.invited', { count: invitedCount })}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -160,4 +170,5 @@ const styles = StyleSheet.create({
   bar: { justifyContent: 'center', gap: 6, minHeight: sizes.touchTarget, paddingVertical: 4 },
   barText: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   barName: { flexGrow: 1 },
+  invited: { marginTop: spacing.grid },
 });

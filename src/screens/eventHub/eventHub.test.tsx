@@ -24,6 +24,16 @@ test('a hybrid event counts a person who joined and then arrived once', async ()
   expect(screen.getByLabelText('Online: 0 of 0')).toBeOnTheScreen();
 });
 
+test('the counts name the invited guests who haven’t replied', async () => {
+  const event = server.addEvent();
+  server.addAttendee(event, { status: 'invited', seatTakenAt: null });
+  server.addAttendee(event);
+
+  await renderEvent(server, event);
+
+  expect(await screen.findByText('1 invited guest hasn’t replied')).toBeOnTheScreen();
+});
+
 test('a virtual event has no scanner, walk-in or badges', async () => {
   await renderEvent(server, server.addEvent({ format: 'virtual', ticketTypes: [ONLINE_TICKET] }));
 
