@@ -62,6 +62,22 @@ test('the pay link turns to paid while staff watch, and checks the guest in', as
   expect(guestPage.url()).toContain('/pay/');
 });
 
+test('the owner takes cash on the pay link, which activates the pass', async ({
+  phone,
+  organizer,
+}) => {
+  const event = await createPaidEvent(organizer);
+  await organizer.addAttendee(event);
+  await openAttendee(phone, organizer.email, event, 'Amara Okafor');
+  await phone.press('Show pay link');
+
+  await phone.press('Record a payment');
+  await phone.press('Cash');
+  await phone.press('Activate the pass');
+
+  await expect(phone.getText('The pass is active.')).toBeVisible();
+});
+
 test('the owner refunds an online payment, which cancels the pass', async ({
   phone,
   organizer,

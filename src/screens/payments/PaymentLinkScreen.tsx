@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePaymentSettings } from '../../api/payments';
+import { usePaymentSettings, usePaymentStatement } from '../../api/payments';
 import type { Attendee } from '../../api/types';
 import { describeTicket } from '../../components/AttendeeRow';
 import { AttendeeGoneState, AttendeeSyncingState } from '../../components/AttendeeStates';
@@ -25,6 +25,7 @@ import { checkInPass } from '../../sync/door';
 import { useAttendeeSnapshot } from '../../sync/hooks';
 import { useSyncEngine } from '../../sync/SyncEngineContext';
 import { PaymentLinkCard } from './PaymentLinkCard';
+import { RecordPaymentButton } from './RecordPaymentButton';
 
 /** It follows the attendee's cached row, so a payment shows as soon as the change feed has it. */
 export function PaymentLinkScreen({ route }: EventScreenProps<'PaymentLink'>) {
@@ -58,7 +59,6 @@ export function PaymentLinkScreen({ route }: EventScreenProps<'PaymentLink'>) {
 
 function UnpaidView({ attendee }: { attendee: Attendee }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isOwner = useEvent().role === 'owner';
   const isOnline = useIsOnline();
   const isSyncing = isQueued(useAttendeeSnapshot(), attendee.id);
@@ -86,20 +86,21 @@ function UnpaidView({ attendee }: { attendee: Attendee }) {
     return <PaymentLinkCard attendee={attendee} />;
   }
 
-  const footer = isOwner && isOnline && !isSyncing && (
-    <Button
-      label={t('payments.record')}
-      icon="hand-coins"
-      variant="outlined"
-      onPress={() => navigation.navigate('AttendeePayments', { attendeeId: attendee.id })}
-    />
-  );
+  const footer = isOwner && isOnline && !isSyncing && <OwnerAction attendeeId={attendee.id} />;
   return (
     <Screen title={t('payments.linkTitle')} footer={footer} offlineMessage={null}>
       <AttendeeHeading attendee={attendee} />
       {renderContent()}
     </Screen>
   );
+}
+
+function OwnerAction({ attendeeId }: { attendeeId: string }) {
+  const statement = usePaymentStatement(useEvent().id, attendeeId).data;
+  if (!statement?.amountOwedCents) {
+    return null;
+  }
+  return <RecordPaymentButton attendeeId={attendeeId} statement={statement} variant="outlined" />;
 }
 
 function PaidView({ attendee }: { attendee: Attendee }) {

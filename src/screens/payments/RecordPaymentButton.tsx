@@ -2,7 +2,7 @@ import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type PaymentStatement, type RecordableMethod, recordPayment } from '../../api/payments';
 import { ActionSheet } from '../../components/ActionSheet';
-import { Button } from '../../components/Button';
+import { Button, type ButtonProps } from '../../components/Button';
 import { confirmAction } from '../../components/confirmation';
 import { showToast } from '../../components/toast';
 import { useAction } from '../../hooks/useAction';
@@ -16,9 +16,10 @@ const RECORDABLE_METHODS: readonly RecordableMethod[] = ['cash', 'transfer', 'co
 interface RecordPaymentButtonProps {
   attendeeId: string;
   statement: PaymentStatement;
+  variant?: ButtonProps['variant'];
 }
 
-export function RecordPaymentButton({ attendeeId, statement }: RecordPaymentButtonProps) {
+export function RecordPaymentButton({ attendeeId, statement, variant }: RecordPaymentButtonProps) {
   const { t } = useTranslation();
   const event = useEvent();
   const isOnline = useIsOnline();
@@ -45,6 +46,7 @@ export function RecordPaymentButton({ attendeeId, statement }: RecordPaymentButt
       <Button
         label={t('payments.record')}
         icon="hand-coins"
+        variant={variant}
         isDisabled={!isOnline}
         isLoading={record.isRunning}
         onPress={() => setIsChoosing(true)}
