@@ -34,6 +34,24 @@ def test_personal_page_offers_to_pay(client, attendee):
     assert "Pay €45.00" in client.get(f"/p/{attendee.portal_token}").text
 
 
+def test_invitee_who_paid_in_advance_is_asked_to_confirm(event):
+    invitee = create_attendee(event, status="invited", amount_paid_cents=4500)
+
+    assert "Confirm that you’re coming" in read_page(invitee)
+
+
+def test_processing_payment_hides_the_amount_to_pay(attendee, payment):
+    finish_payment(payment, Outcome.PROCESSING)
+
+    assert "To pay" not in read_page(attendee)
+
+
+def test_page_without_a_provider_links_to_the_organizer(settings, event, attendee):
+    settings.PAYMENT_PROVIDER = None
+
+    assert f"mailto:{event.owner.email}" in read_page(attendee)
+
+
 def test_pressing_pay_twice_resumes_one_checkout(client, attendee):
     checkout_urls = {client.post(get_page_path(attendee)).url for _ in range(2)}
 

@@ -149,5 +149,9 @@ class Attendee(UUIDModel):
         return self.payment_status == PaymentStatus.PENDING
 
     @property
+    def amount_owed_cents(self) -> int:
+        return max(self.amount_due_cents - self.amount_paid_cents, 0)
+
+    @property
     def qr_payload(self) -> str:
         return f"{str(self.event_id)[:8]}.{self.pass_code}"

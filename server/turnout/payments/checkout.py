@@ -14,7 +14,6 @@ from turnout.payments.links import build_payment_link
 from turnout.payments.models import Payment, generate_reference
 from turnout.payments.provider import CheckoutRequest, ProviderRefusalError, get_payment_provider
 from turnout.payments.provider_reports import apply_provider_report, mark_checkout_failed
-from turnout.payments.settlement import get_amount_owed
 from turnout.portal.services import hold_unpaid_seat
 
 CHECKOUT_DURATION = timedelta(minutes=15)
@@ -91,7 +90,7 @@ def _get_or_create_open_payment(attendee: Attendee) -> Payment:
             assign_seat(attendee, taken_at=now)
             hold_unpaid_seat(attendee)
 
-        price = (get_amount_owed(attendee), attendee.ticket_type.currency)
+        price = (attendee.amount_owed_cents, attendee.ticket_type.currency)
         for payment in pending_payments:
             has_time_left = now - payment.created_at < CHECKOUT_DURATION - MIN_CHECKOUT_TIME_LEFT
             if has_time_left and (payment.amount_cents, payment.currency) == price:
@@ -101,7 +100,7 @@ def _get_or_create_open_payment(attendee: Attendee) -> Payment:
         return attendee.payments.create(
             event=attendee.event,
             ticket_type=attendee.ticket_type,
-            amount_cents=get_amount_owed(attendee),
+            amount_cents=attendee.amount_owed_cents,
             currency=attendee.ticket_type.currency,
             provider_ref=generate_reference("pay"),
             created_at=now,

@@ -22,6 +22,7 @@ class PageState(StrEnum):
     SOLD_OUT = "sold_out"
     CLOSED = "closed"
     PAID = "paid"
+    PAID_INVITED = "paid_invited"
     PAID_WITHOUT_SEAT = "paid_without_seat"
     FREE = "free"
     REFUNDED = "refunded"
@@ -36,6 +37,8 @@ class StateDisplay:
     message: str
     # The label of the button that starts the checkout. None hides the button.
     action: str | None = None
+    # Whether only the organizer can resolve the state, so that the page links to their address.
+    needs_organizer: bool = False
 
 
 DISPLAY_BY_STATE = {
@@ -74,6 +77,7 @@ DISPLAY_BY_STATE = {
         "warning",
         "The organizer needs to check your payment",
         "The amount charged doesn’t match your ticket. Please don’t pay again.",
+        needs_organizer=True,
     ),
     PageState.PAY_ORGANIZER: StateDisplay(
         "hand-coins",
@@ -81,6 +85,7 @@ DISPLAY_BY_STATE = {
         "Pay the organizer",
         "This event doesn’t take payments online. "
         "Your pass becomes active once the organizer records your payment.",
+        needs_organizer=True,
     ),
     PageState.SOLD_OUT: StateDisplay(
         "users", "danger", "No seats left", "This ticket is sold out. You weren’t charged."
@@ -89,12 +94,15 @@ DISPLAY_BY_STATE = {
         "calendar-x", "info", "Payments are closed", "This event isn’t taking payments."
     ),
     PageState.PAID: StateDisplay("circle-check", "success", "Paid", "Your pass is active."),
+    PageState.PAID_INVITED: StateDisplay(
+        "circle-check", "success", "Paid", "Confirm that you’re coming to get your pass."
+    ),
     PageState.PAID_WITHOUT_SEAT: StateDisplay(
         "triangle-alert",
         "warning",
         "Paid, but the last seat was taken",
-        "Your payment arrived after your seat was released. "
-        "Ask the organizer for a seat or a refund.",
+        "Your payment is recorded. Ask the organizer for a seat or a refund.",
+        needs_organizer=True,
     ),
     PageState.FREE: StateDisplay("ticket", "success", "Nothing to pay", "Your ticket is free."),
     PageState.REFUNDED: StateDisplay(
@@ -105,6 +113,7 @@ DISPLAY_BY_STATE = {
         "danger",
         "Registration cancelled",
         "Contact the organizer about any payment you made.",
+        needs_organizer=True,
     ),
 }
 
@@ -117,8 +126,18 @@ def get_page_state(attendee: Attendee) -> PageState:
     if attendee.payment_status == PaymentStatus.NONE:
         return PageState.FREE
     if attendee.payment_status == PaymentStatus.PAID:
-        return PageState.PAID if attendee.holds_seat else PageState.PAID_WITHOUT_SEAT
+        return _get_paid_state(attendee)
     return _get_unpaid_state(attendee)
+
+
+def _is_sold_out(attendee: Attendee) -> bool:
+    return not attendee.holds_seat and not SeatLedger(attendee.event).has_seat(attendee.ticket_type)
+
+
+def _get_paid_state(attendee: Attendee) -> PageState:
+    if _is_sold_out(attendee):
+        return PageState.PAID_WITHOUT_SEAT
+    return PageState.PAID if attendee.holds_seat else PageState.PAID_INVITED
 
 
 def _get_unpaid_state(attendee: Attendee) -> PageState:
@@ -129,7 +148,7 @@ def _get_unpaid_state(attendee: Attendee) -> PageState:
         return PageState.PROCESSING
     if not is_payable(attendee):
         return PageState.CLOSED
-    if not attendee.holds_seat and not SeatLedger(attendee.event).has_seat(attendee.ticket_type):
+    if _is_sold_out(attendee):
         return PageState.SOLD_OUT
     if not settings.PAYMENT_PROVIDER:
         return PageState.PAY_ORGANIZER

@@ -21,7 +21,6 @@ from turnout.payments.links import PAYMENT_SCOPE
 from turnout.payments.models import Payment
 from turnout.payments.page_state import DISPLAY_BY_STATE, PageState, get_page_state
 from turnout.payments.provider import ProviderRefusalError
-from turnout.payments.settlement import get_amount_owed
 from turnout.portal.base_views import AttendeeView
 
 logger = logging.getLogger(__name__)
@@ -104,10 +103,12 @@ def render_payment_page(
 def build_payment_context(attendee: Attendee) -> dict[str, Any]:
     state = get_page_state(attendee)
     currency = attendee.ticket_type.currency
-    amount_owed = 0 if attendee.is_cancelled else get_amount_owed(attendee)
+    display = DISPLAY_BY_STATE[state]
+    is_payment_requested = display.action is not None or state == PageState.PAY_ORGANIZER
+    amount_owed = attendee.amount_owed_cents if is_payment_requested else 0
     return {
         "state": state,
-        "display": DISPLAY_BY_STATE[state],
+        "display": display,
         "price": format_money(attendee.amount_due_cents, currency),
         "amount_owed": format_money(amount_owed, currency) if amount_owed else None,
         "hold_minutes": _count_hold_minutes(attendee),

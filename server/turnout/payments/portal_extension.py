@@ -9,7 +9,7 @@ from turnout.portal.extensions import PortalLink, PortalSection
 def get_sections(attendee: Attendee) -> list[PortalSection]:
     if not (attendee.holds_seat and is_payable(attendee)):
         return []
-    return [PortalSection("payments/_section.html", build_payment_context(attendee), "actions")]
+    return [PortalSection("payments/_section.html", build_payment_context(attendee), "ticket")]
 
 
 def get_links(attendee: Attendee) -> list[PortalLink]:

@@ -3,7 +3,7 @@ from rest_framework import serializers
 from turnout.attendees.models import Attendee
 from turnout.core.serializers import Serializer
 from turnout.payments.models import Payment
-from turnout.payments.settlement import get_amount_owed, is_pass_cancelled_by_refund
+from turnout.payments.settlement import is_pass_cancelled_by_refund
 
 RECORDABLE_METHODS = [Payment.Method.CASH, Payment.Method.TRANSFER, Payment.Method.COMPLIMENTARY]
 
@@ -52,4 +52,4 @@ class PaymentStatementSerializer(Serializer):
     payments = PaymentSerializer(many=True)
 
     def get_amount_owed_cents(self, attendee: Attendee) -> int:
-        return 0 if attendee.is_cancelled else get_amount_owed(attendee)
+        return 0 if attendee.is_cancelled else attendee.amount_owed_cents

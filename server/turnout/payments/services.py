@@ -22,7 +22,7 @@ from turnout.payments.provider import (
     get_payment_provider,
 )
 from turnout.payments.provider_reports import apply_provider_report, mark_refund_failed
-from turnout.payments.settlement import get_amount_owed, reverse_payment, settle_payment
+from turnout.payments.settlement import reverse_payment, settle_payment
 
 REFUND_POLL_DELAY = timedelta(minutes=1)
 
@@ -33,7 +33,7 @@ def record_payment(
     """Record that everything the attendee owes was paid outside the provider, or is waived."""
     with lock_event(event.id):
         attendee = get_attendee(event=event, attendee_id=attendee_id)
-        amount_owed = get_amount_owed(attendee)
+        amount_owed = attendee.amount_owed_cents
         if attendee.is_cancelled or not amount_owed:
             raise ConflictError("nothing_owed", f"Attendee {attendee.id} has nothing to pay.")
         if not attendee.holds_seat:

@@ -11,10 +11,6 @@ from turnout.messaging.receipts import queue_receipt
 from turnout.payments.models import Payment
 
 
-def get_amount_owed(attendee: Attendee) -> int:
-    return max(attendee.amount_due_cents - attendee.amount_paid_cents, 0)
-
-
 def is_pass_cancelled_by_refund(payment: Payment) -> bool:
     """A refund cancels the pass, unless the attendee's other payments still cover the ticket."""
     attendee = payment.attendee

@@ -65,10 +65,6 @@ class Attendance:
     def is_refunded(self) -> bool:
         return self.attendee.payment_status == PaymentStatus.REFUNDED
 
-    @property
-    def balance_cents(self) -> int:
-        return max(self.attendee.amount_due_cents - self.attendee.amount_paid_cents, 0)
-
     @cached_property
     def has_seat_left(self) -> bool:
         return SeatLedger(self.attendee.event).has_seat(self.attendee.ticket_type)

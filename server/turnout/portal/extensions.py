@@ -29,6 +29,8 @@ class PortalLink:
     icon: str
     label: str
     url: str
+    # "event" links follow the ticket, and "manage" links end the page.
+    group: Literal["event", "manage"] = "event"
 
 
 @dataclass(frozen=True)
@@ -37,8 +39,9 @@ class PortalSection:
 
     template_name: str
     context: dict[str, Any] = field(default_factory=dict)
-    # "notice" is above the ticket, "actions" is right below it, and "details" follows the links.
-    slot: Literal["notice", "actions", "details"] = "details"
+    # "notice" is above the ticket, "ticket" is inside an unpaid one, "actions" is right below the
+    # ticket, and "details" follows the links.
+    slot: Literal["notice", "ticket", "actions", "details"] = "details"
 
 
 def collect_links(attendee: Attendee) -> list[PortalLink]:

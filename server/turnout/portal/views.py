@@ -30,13 +30,15 @@ class HomeView(AttendeeView):
     def get(self, request: HttpRequest) -> HttpResponse:
         attendance = Attendance(self.attendee)
         notice = request.GET.get("notice", "")
+        links = [*self._list_calendar_links(attendance), *collect_links(self.attendee)]
         return self.render_page(
             "portal/home.html",
             attendance=attendance,
             ticket_template_name=f"portal/tickets/{attendance.state}.html",
             success_notice=SUCCESS_NOTICES.get(notice),
             error_notice=ERROR_NOTICES.get(notice),
-            links=[*self._list_calendar_links(attendance), *collect_links(self.attendee)],
+            event_links=[link for link in links if link.group == "event"],
+            manage_links=[link for link in links if link.group == "manage"],
             sections=collect_sections(self.attendee),
         )
 

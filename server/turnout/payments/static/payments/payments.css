@@ -11,7 +11,7 @@
 }
 .payment-summary dt {
   flex: none;
-  max-width: 60%;
+  max-width: 70%;
   color: var(--text-secondary);
 }
 .payment-summary dd {

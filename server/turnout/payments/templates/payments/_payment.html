@@ -14,7 +14,7 @@
 </section>
 <dl class="card payment-summary">
   <div><dt>Attendee</dt><dd><bdi>{{ attendee.full_name }}</bdi></dd></div>
-  <div><dt>{{ attendee.ticket_type.name }}</dt><dd class="payment-amount">{{ price }}</dd></div>
+  <div><dt>{{ attendee.ticket_type.name }}</dt><dd class="payment-amount">{% if state == "free" %}Free{% else %}{{ price }}{% endif %}</dd></div>
   {% for row in history %}<div><dt>{{ row.label }}</dt><dd class="payment-amount">{{ row.amount }}</dd></div>{% endfor %}
   {% if amount_owed %}<div class="total"><dt>To pay</dt><dd class="payment-amount">{{ amount_owed }}</dd></div>{% endif %}
 </dl>

@@ -293,11 +293,13 @@ hr {
   color: #ffffff;
 }
 .button-row {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(9.5rem, 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: 12px;
 }
 .button-row .button {
+  flex: 1;
+  min-width: fit-content;
   padding-inline: 6px;
 }
 .round-button {

@@ -21,15 +21,15 @@
         {% if event.status != "live" %}
           {% include "portal/_fact.html" with icon="video" title="Online on the day" text="A Join button appears here when the event opens." %}
         {% else %}
-          {% include "portal/_fact.html" with icon="video" title="Open online" text=attendee.holds_seat|yesno:"Joining doesn’t use up your pass.,Joining accepts your invitation." %}
+          {% include "portal/_fact.html" with icon="video" title="You can join online now" text=attendee.holds_seat|yesno:"Joining doesn’t use up your pass.,Joining accepts your invitation." %}
           {% include "portal/_join_form.html" with button_class="outlined" %}
         {% endif %}
       </section>
     {% endif %}
 
-    {% if links %}
+    {% if event_links %}
       <nav class="link-list" aria-label="More for this event">
-        {% for link in links %}{% include "portal/_link_row.html" with icon=link.icon label=link.label url=link.url %}{% endfor %}
+        {% for link in event_links %}{% include "portal/_link_row.html" with icon=link.icon label=link.label url=link.url %}{% endfor %}
       </nav>
     {% endif %}
 
@@ -47,6 +47,7 @@
         {% url "portal-switch" attendee.portal_token as switch_url %}
         {% include "portal/_link_row.html" with icon="arrow-left-right" label=attendee.ticket_type.is_virtual|yesno:"Switch to in person,Switch to online" url=switch_url %}
       {% endif %}
+      {% for link in manage_links %}{% include "portal/_link_row.html" with icon=link.icon label=link.label url=link.url %}{% endfor %}
       {% include "portal/_link_row.html" with icon="mail" label="Contact the organizer" url="mailto:"|add:event.owner.email %}
       {% if attendee.holds_seat and attendance.can_cancel %}
         {% url "portal-cancel" attendee.portal_token as cancel_url %}

@@ -1,8 +1,8 @@
 {% load lucide portal %}
 <div class="ticket-body spacious">
   <p class="eyebrow">{% if attendee.source == "web" %}Your seat is no longer held{% else %}You’re invited{% endif %}</p>
-  {% if attendance.balance_cents %}
-    {% include "portal/tickets/_holder.html" with detail=attendance.balance_cents|format_money:attendee.ticket_type.currency %}
+  {% if attendee.amount_owed_cents %}
+    {% include "portal/tickets/_holder.html" with detail=attendee.amount_owed_cents|format_money:attendee.ticket_type.currency %}
   {% else %}
     {% include "portal/tickets/_holder.html" %}
   {% endif %}
@@ -19,7 +19,7 @@
         {% csrf_token %}
         <button class="button outlined">Decline</button>
       </form>
-      {% if attendance.balance_cents and attendance.has_seat_left %}<p class="secondary">You pay in the next step.</p>{% endif %}
+      {% if attendee.amount_owed_cents and attendance.has_seat_left %}<p class="secondary">You pay in the next step.</p>{% endif %}
     {% endif %}
   </div>
 </div>
