@@ -75,6 +75,24 @@ def test_unpaid_attendee_gets_the_payment_link_and_no_qr_code(mailoutbox):
     assert find_part(email, "image/png") is None
 
 
+def test_invitation_to_a_priced_ticket_states_the_price(mailoutbox):
+    event = create_event(ticket_types=[{"name": "VIP", "price_cents": 900, "currency": "EUR"}])
+
+    send_pass(create_attendee(event, status="invited"))
+
+    assert "To pay: €9.00" in mailoutbox[0].body
+
+
+def test_unpaid_attendee_is_told_when_the_seat_hold_ends(mailoutbox):
+    event = create_event(time_zone="Asia/Tokyo", ticket_types=[{"name": "VIP", "price_cents": 900}])
+    attendee = create_attendee(event)
+    event.attendees.update(hold_expires_at="2036-05-14T09:30:00Z")
+
+    send_pass(attendee)
+
+    assert "Pay by 18:30 Tokyo time to keep your seat." in mailoutbox[0].body
+
+
 def test_invited_attendee_gets_the_accept_link_and_no_qr_code(event, mailoutbox):
     attendee = create_attendee(event, status="invited")
 

@@ -5,6 +5,8 @@ from typing import NamedTuple
 
 from turnout.attendees.models import Attendee
 from turnout.core.links import build_public_url
+from turnout.core.money import format_money
+from turnout.events.formatting import format_zone_name
 from turnout.messaging import wording
 from turnout.messaging.merge_fields import get_merge_values, substitute_merge_fields
 from turnout.messaging.models import Channel, Message, Template
@@ -42,6 +44,8 @@ class Content:
     link_url: str
     has_event_details: bool
     amount_text: str
+    # Empty unless the attendee still has to pay for their ticket.
+    amount_owed_text: str
     # A preview or a test send, which must reveal neither the attendee's pages nor their pass.
     is_sample: bool
 
@@ -75,6 +79,7 @@ def render_content(
         link_url=link_url,
         has_event_details=message.template in TICKET_TEMPLATES and not attendee.is_cancelled,
         amount_text=amount_text,
+        amount_owed_text=_format_amount_owed(attendee),
         is_sample=is_sample,
     )
 
@@ -85,8 +90,23 @@ def _choose_action(message: Message, attendee: Attendee) -> Action:
     if not attendee.holds_seat:
         return ACCEPT
     if attendee.is_unpaid:
-        return PAY
+        return _build_pay_action(attendee)
     return JOIN if attendee.ticket_type.is_virtual else SHOW_PASS
+
+
+def _build_pay_action(attendee: Attendee) -> Action:
+    if attendee.hold_expires_at is None:
+        return PAY
+    event = attendee.event
+    deadline = attendee.hold_expires_at.astimezone(event.zone)
+    zone_name = format_zone_name(event.time_zone)
+    return PAY._replace(hint=f"Pay by {deadline:%H:%M} {zone_name} to keep your seat.")
+
+
+def _format_amount_owed(attendee: Attendee) -> str:
+    if not attendee.is_unpaid:
+        return ""
+    return format_money(attendee.amount_owed_cents, attendee.ticket_type.currency)
 
 
 def _choose_wording(message: Message, attendee: Attendee) -> wording.Wording:

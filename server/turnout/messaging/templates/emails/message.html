@@ -29,6 +29,7 @@
         {% else %}
           {% include "emails/_detail_row.html" with label="When" value=schedule %}
           {% include "emails/_detail_row.html" with label="Where" value=venue %}
+          {% if content.amount_owed_text %}{% include "emails/_detail_row.html" with label="To pay" value=content.amount_owed_text %}{% endif %}
         {% endif %}
       </table>
     </div>
