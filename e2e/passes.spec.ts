@@ -54,3 +54,17 @@ test('a guest downloads an Apple Wallet pass', async ({ page, organizer }) => {
   expect((await download).suggestedFilename()).toBe('pass.pkpass');
   expect((await organizer.listAttendees(event))[0]?.walletAdded).toBe(true);
 });
+
+test('the wallet buttons keep their labels on one line at every phone width', async ({
+  page,
+  organizer,
+}) => {
+  const event = await organizer.createEvent();
+  await page.goto((await getPass(await organizer.addAttendee(event))).portalUrl);
+  const button = page.getByRole('button', { name: 'Add to Google Wallet' });
+
+  for (const width of [320, 344, 360, 375, 390, 430]) {
+    await page.setViewportSize({ width, height: 800 });
+    expect((await button.boundingBox())?.height, `at ${width} px`).toBe(52);
+  }
+});

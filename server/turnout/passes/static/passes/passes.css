@@ -15,6 +15,3 @@
 .print-note {
   text-align: center;
 }
-.wallet-button {
-  padding-inline: 8px;
-}
