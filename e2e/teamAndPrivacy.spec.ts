@@ -1,6 +1,6 @@
 import { Account, generateEmail } from './support/api';
 import { createStaffMember, openHub } from './support/door';
-import { openEventMenu } from './support/eventSetup';
+import { chooseOption, openEventMenu } from './support/eventSetup';
 import { expect, test } from './support/fixtures';
 import { waitForEmail } from './support/inbox';
 import type { Phone } from './support/Phone';
@@ -31,6 +31,23 @@ test('invited staff see their tiles, and the owner sees their phone sync', async
   await expect(secondPhone.getButton(/^Scanner/)).toBeVisible();
   await expect(secondPhone.getButton(/^(Team|Messages|Sponsors|Event settings)/)).toHaveCount(0);
   await expect(phone.getButton(/^Priya Synced/)).toBeVisible({ timeout: 45_000 });
+});
+
+test('staff who are made organizers get the organizer’s tiles at once', async ({
+  phone,
+  secondPhone,
+  organizer,
+}) => {
+  const event = await organizer.createEvent();
+  await openHub(secondPhone, await createStaffMember(organizer, event), event);
+  await openHub(phone, organizer, event);
+
+  await phone.press(/^Team/);
+  await phone.press(/^Priya/);
+  await chooseOption(phone, 'Organizer');
+  await phone.press('Save role');
+
+  await expect(secondPhone.getButton(/^Messages/)).toBeVisible();
 });
 
 test('a removed member’s phone loses the event and its guests at once', async ({

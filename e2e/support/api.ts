@@ -98,6 +98,17 @@ export class Account {
     return this.call('post', '/events/{eventId}/attendees', { path: { eventId: event.id }, body });
   }
 
+  /** Imports Lena Fischer, who is invited and holds no seat. */
+  async inviteAttendee(event: Event, { markPaid = false } = {}): Promise<Attendee> {
+    const email = generateEmail();
+    const csv = `First name,Last name,Email\nLena,Fischer,${email}\n`;
+    await this.call('post', '/events/{eventId}/import', {
+      path: { eventId: event.id },
+      body: { fileName: 'guests.csv', contentBase64: btoa(csv), dryRun: false, markPaid },
+    });
+    return (await this.listAttendees(event)).find(attendee => attendee.email === email)!;
+  }
+
   async listAttendees(event: Event): Promise<Attendee[]> {
     const path = { eventId: event.id };
     return (await this.call('get', '/events/{eventId}/attendees', { path })).results;
