@@ -1,8 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { Account, getPass, SEED } from './support/api';
-import { visitPersonalPages, visitPublicPages } from './support/attendeePages';
+import { visitPersonalPages, visitPublicPages, visitSecondaryPages } from './support/attendeePages';
 import { expect, test } from './support/fixtures';
+import { visitFollowUpPages } from './support/followUpPages';
+import { visitCheckoutPages, visitPagesWithoutCheckout } from './support/paymentPages';
 
 test.use({ viewport: { width: 320, height: 640 } });
 
@@ -23,13 +25,18 @@ async function findSeededAttendeePass(eventName: string) {
   return getPass(attendees.find(item => item.checkIns.some(scan => scan.result === 'accepted'))!);
 }
 
-test('every state of the public page is accessible', async ({ page, organizer }) => {
-  await visitPublicPages(page, organizer, name => expectAccessiblePage(page, name));
-});
-
-test('every state of the personal page is accessible', async ({ page, organizer }) => {
-  await visitPersonalPages(page, organizer, name => expectAccessiblePage(page, name));
-});
+for (const [subject, visitPages] of Object.entries({
+  'the public page': visitPublicPages,
+  'the personal page': visitPersonalPages,
+  'the sponsor, unsubscribe and badge pages': visitSecondaryPages,
+  'the payment page during a checkout': visitCheckoutPages,
+  'the payment page with no checkout': visitPagesWithoutCheckout,
+  'the follow-up pages': visitFollowUpPages,
+})) {
+  test(`every state of ${subject} is accessible`, async ({ page, organizer }) => {
+    await visitPages(page, organizer, name => expectAccessiblePage(page, name));
+  });
+}
 
 for (const eventName of [SEED.liveEventName, SEED.endedEventName]) {
   test(`every page linked from a ticket for ${eventName} is accessible`, async ({ page }) => {

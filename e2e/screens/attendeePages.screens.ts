@@ -1,8 +1,12 @@
-import { visitPersonalPages, visitPublicPages } from '../support/attendeePages';
+import {
+  visitPersonalPages,
+  visitPublicPages,
+  visitSecondaryPages,
+} from '../support/attendeePages';
 import { test } from '../support/fixtures';
 import { capture } from '../support/screenshots';
 
-const OPTIONS = { widths: [320, 390, 1280], fullPage: true };
+const OPTIONS = { widths: [320, 390, 768, 1280], fullPage: true };
 
 test('public event page', async ({ page, organizer }) => {
   await visitPublicPages(page, organizer, name => capture(page, `web-${name}`, OPTIONS));
@@ -10,4 +14,8 @@ test('public event page', async ({ page, organizer }) => {
 
 test('personal page', async ({ page, organizer }) => {
   await visitPersonalPages(page, organizer, name => capture(page, `web-${name}`, OPTIONS));
+});
+
+test('secondary pages', async ({ page, organizer }) => {
+  await visitSecondaryPages(page, organizer, name => capture(page, `web-${name}`, OPTIONS));
 });

@@ -1,17 +1,7 @@
-import type { Schemas } from '../../src/api/types';
-import { getPass, SEED } from '../support/api';
+import { SEED } from '../support/api';
 import { expect, test } from '../support/fixtures';
-import {
-  checkIn,
-  createEndedEvent,
-  openPersonalPage,
-  sendSurvey,
-  startSurvey,
-} from '../support/followUp';
+import { visitFollowUpPages } from '../support/followUpPages';
 import { capture } from '../support/screenshots';
-
-const LONG_QUESTION =
-  'If we added a second day of hands-on workshops next year, which of these subjects would you choose?';
 
 test('follow-up of an ended event', async ({ phone }) => {
   await phone.openEvent(SEED.organizerEmail, SEED.endedEventName, 'Past');
@@ -68,43 +58,5 @@ test('follow-up before the event', async ({ phone }) => {
 });
 
 test('the attendee’s follow-up pages', async ({ page, organizer }) => {
-  const event = await createEndedEvent(organizer, { name: 'Founders Forum' });
-  const path = { eventId: event.id };
-  const attendee = await organizer.addAttendee(event);
-  const { portalUrl } = await getPass(attendee);
-  await page.goto(`${portalUrl}/certificate`);
-  await capture(page, 'page-certificate-refused');
-  await page.goto(`${portalUrl}/content`);
-  await capture(page, 'page-content-empty');
-
-  await checkIn(organizer, event, attendee);
-  for (const body of [
-    { kind: 'rating', text: 'How would you rate the sessions?' },
-    { kind: 'choice', text: LONG_QUESTION, options: ['Pricing', 'Hiring', 'التسويق الرقمي'] },
-    { kind: 'text', text: 'What should we do better next time?' },
-  ] satisfies Schemas['SurveyQuestionInputRequest'][]) {
-    await organizer.call('post', '/events/{eventId}/survey/questions', { path, body });
-  }
-  for (const body of [
-    {
-      kind: 'presentation',
-      title: 'Pricing before product-market fit: three teardowns',
-      fileName: 'pricing.pdf',
-      contentBase64: Buffer.from('%PDF-'.padEnd(480_000)).toString('base64'),
-    },
-    { kind: 'link', title: 'Photos from the day', fileUrl: 'https://photos.example.org/forum' },
-  ] as const) {
-    await organizer.call('post', '/events/{eventId}/content', { path, body });
-  }
-  await page.reload();
-  await capture(page, 'page-content');
-  await openPersonalPage(page, attendee);
-  await capture(page, 'page-follow-up', { fullPage: true });
-
-  await startSurvey(page, attendee, 9);
-  await page.getByRole('radio', { name: '4 of 5 stars' }).check();
-  await page.getByRole('radio', { name: 'Pricing' }).check();
-  await capture(page, 'page-survey', { fullPage: true });
-  await sendSurvey(page);
-  await capture(page, 'page-survey-sent');
+  await visitFollowUpPages(page, organizer, name => capture(page, name, { fullPage: true }));
 });

@@ -1,51 +1,16 @@
-import { API_URL, getPass } from '../support/api';
 import { expect, test } from '../support/fixtures';
+import { visitCheckoutPages, visitPagesWithoutCheckout } from '../support/paymentPages';
 import { createPaidEvent, finishCheckout, openAttendee, openCheckout } from '../support/payments';
 import { capture } from '../support/screenshots';
 
 const FULL_PAGE = { fullPage: true };
 
 test('payment page', async ({ page, organizer }) => {
-  const event = await createPaidEvent(organizer);
-  const attendee = await organizer.addAttendee(event);
-  const { portalUrl } = await getPass(attendee);
-  await page.goto(portalUrl);
-  await capture(page, 'pay-personal-page', FULL_PAGE);
-  await page.goto(`${portalUrl}/payment`);
-  await capture(page, 'pay-due', FULL_PAGE);
-  await openCheckout(page, attendee);
-  await capture(page, 'pay-test-checkout', FULL_PAGE);
-  await page.getByRole('link', { name: 'Return without paying' }).click();
-  await capture(page, 'pay-pending', FULL_PAGE);
-  let checkoutUrl = '';
-  for (const [outcome, state] of [
-    ['Fail', 'failed'],
-    ['Expire', 'expired'],
-    ['Keep processing', 'processing'],
-  ] as const) {
-    checkoutUrl = await openCheckout(page, attendee);
-    await finishCheckout(page, outcome);
-    await capture(page, `pay-${state}`, FULL_PAGE);
-  }
-  await page.goto(checkoutUrl);
-  await finishCheckout(page, 'Succeed');
-  await capture(page, 'pay-paid', FULL_PAGE);
-  await page.goto(portalUrl);
-  await capture(page, 'pay-personal-page-paid', FULL_PAGE);
+  await visitCheckoutPages(page, organizer, name => capture(page, name, FULL_PAGE));
+});
 
-  const path = { eventId: event.id, attendeeId: attendee.id };
-  const { payments } = await organizer.call(
-    'get',
-    '/events/{eventId}/attendees/{attendeeId}/payments',
-    { path },
-  );
-  await organizer.call('post', '/events/{eventId}/payments/{paymentId}/refund', {
-    path: { eventId: event.id, paymentId: payments[0]!.id },
-  });
-  await page.goto(`${portalUrl}/payment`);
-  await capture(page, 'pay-refunded', FULL_PAGE);
-  await page.goto(`${API_URL}/pay/expired`);
-  await capture(page, 'signed-link-expired', FULL_PAGE);
+test('payment page with no checkout', async ({ page, organizer }) => {
+  await visitPagesWithoutCheckout(page, organizer, name => capture(page, name, FULL_PAGE));
 });
 
 test('pay link', async ({ phone, organizer, browser }) => {
@@ -62,7 +27,6 @@ test('pay link', async ({ phone, organizer, browser }) => {
 
   const guestPage = await browser.newPage();
   await guestPage.goto((await (await linkResponse).json()).url);
-  await capture(guestPage, 'pay-signed-page', FULL_PAGE);
   await guestPage.getByRole('button', { name: 'Pay €45.00' }).click();
   await finishCheckout(guestPage, 'Succeed');
   await expect(phone.getText('The pass is active.')).toBeVisible();

@@ -3,7 +3,7 @@ import type { Event, Schemas } from '../../src/api/types';
 import { type Account, API_URL, generateEmail, getPass, HOUR_MS } from './api';
 
 type EventFields = Partial<Schemas['EventInputRequest']>;
-type Visitor = (name: string) => Promise<void>;
+export type Visitor = (name: string) => Promise<void>;
 
 const CONFERENCE: EventFields = {
   name: 'Product Summit 2027',
@@ -130,23 +130,50 @@ export async function visitPersonalPages(page: Page, organizer: Account, visit: 
   await visit('pass-unknown');
 }
 
+/** Opens the sponsor, unsubscribe and badge pages in turn, and calls `visit` with each name. */
+export async function visitSecondaryPages(page: Page, organizer: Account, visit: Visitor) {
+  const event = await organizer.createEvent(CONFERENCE);
+  const attendee = await organizer.addAttendee(event);
+  const { portalUrl } = await getPass(attendee);
+  await organizer.call('post', '/events/{eventId}/sponsors', {
+    path: { eventId: event.id },
+    body: { name: 'Orbit', contactEmail: generateEmail('sponsor') },
+  });
+  await page.goto(portalUrl);
+  await page.getByRole('link', { name: 'Sponsors and your details' }).click();
+  await visit('sponsors');
+  await pressButton(page, 'Don’t share with any sponsor');
+  await visit('sponsors-off');
+
+  await page.goto(`${portalUrl}/unsubscribe`);
+  await visit('unsubscribe');
+  await pressButton(page, 'Unsubscribe');
+  await visit('unsubscribed');
+  await page.goto(`${API_URL}/sample-link`);
+  await visit('sample-link');
+
+  await page.goto(`${portalUrl}/badge`);
+  await visit('badge');
+  const links = await organizer.call('get', '/events/{eventId}/attendees/{attendeeId}/badge', {
+    path: { eventId: event.id, attendeeId: attendee.id },
+  });
+  await page.goto(links.homePrintUrl);
+  await visit('badge-signed');
+  await page.addInitScript(() => (window.print = () => {}));
+  await page.goto(links.printUrl);
+  await visit('badge-print');
+}
+
 /** Imports one invited attendee and opens their page. */
 export async function openInvitation(page: Page, organizer: Account, event: Event): Promise<void> {
-  const email = generateEmail();
-  const csv = `First name,Last name,Email\nLena,Fischer,${email}\n`;
-  await organizer.call('post', '/events/{eventId}/import', {
-    path: { eventId: event.id },
-    body: { fileName: 'guests.csv', contentBase64: btoa(csv), dryRun: false },
-  });
-  const attendee = (await organizer.listAttendees(event)).find(item => item.email === email);
-  await page.goto((await getPass(attendee!)).portalUrl);
+  await page.goto((await getPass(await organizer.inviteAttendee(event))).portalUrl);
 }
 
 async function createEndedEvent(organizer: Account): Promise<Event> {
   return moveToPast(organizer, await organizer.createEvent(CONFERENCE));
 }
 
-function moveToPast(organizer: Account, event: Event): Promise<Event> {
+export function moveToPast(organizer: Account, event: Event): Promise<Event> {
   return organizer.call('patch', '/events/{eventId}', {
     path: { eventId: event.id },
     body: buildSchedule(-72),

@@ -1,4 +1,6 @@
-"""The checkout page of the fake payment provider."""
+"""The checkout page of the fake payment provider, and payment pages that it cannot cause."""
+
+from dataclasses import replace
 
 import httpx
 from django.conf import settings
@@ -8,6 +10,8 @@ from django.urls import path
 
 from tests.fakes.payments import build_webhook, finish_checkout, load_checkout
 from turnout.core.money import format_money
+from turnout.payments.page_state import DISPLAY_BY_STATE, PageState
+from turnout.payments.pages import PortalPaymentView, build_payment_context, render_payment_page
 from turnout.payments.provider import Outcome
 
 OFFERED_OUTCOMES = (Outcome.SUCCEEDED, Outcome.FAILED, Outcome.PROCESSING, Outcome.EXPIRED)
@@ -21,10 +25,29 @@ def handle_checkout(request: HttpRequest, provider_ref: str) -> HttpResponse:
         amount = format_money(checkout.amount_cents, checkout.currency)
         return render(request, "dev/checkout.html", {"checkout": checkout, "amount": amount})
 
+    if "is_mismatched" in request.GET:
+        checkout = replace(checkout, amount_cents=checkout.amount_cents // 2)
     body, headers = build_webhook(finish_checkout(checkout, Outcome(request.POST["outcome"])))
     webhook_url = f"{settings.PUBLIC_URL}/payments/webhook"
     httpx.post(webhook_url, content=body, headers=headers, timeout=30).raise_for_status()
     return redirect(checkout.return_url)
 
 
-urlpatterns = [path("dev/checkout/<slug:provider_ref>", handle_checkout)]
+class ProviderTimeoutView(PortalPaymentView):
+    def get(self, request: HttpRequest) -> HttpResponse:
+        return render_payment_page(self, failure="unavailable")
+
+
+class NoProviderView(PortalPaymentView):
+    def get(self, request: HttpRequest) -> HttpResponse:
+        state = PageState.PAY_ORGANIZER
+        context = build_payment_context(self.attendee)
+        context.update(state=state, display=DISPLAY_BY_STATE[state])
+        return self.render_page(self.template_name, **context)
+
+
+urlpatterns = [
+    path("dev/checkout/<slug:provider_ref>", handle_checkout),
+    path("dev/p/<slug:portal_token>/payment/timeout", ProviderTimeoutView.as_view()),
+    path("dev/p/<slug:portal_token>/payment/no-provider", NoProviderView.as_view()),
+]

@@ -16,6 +16,7 @@
     <button class="button outlined" name="outcome" value="failed">Fail</button>
     <button class="button outlined" name="outcome" value="processing">Keep processing</button>
     <button class="button outlined" name="outcome" value="expired">Expire</button>
+    <button class="button outlined" name="outcome" value="succeeded" formaction="?is_mismatched">Charge half the amount</button>
     <a class="button outlined" href="{{ checkout.return_url }}">Return without paying</a>
   </form>
 {% endblock %}
