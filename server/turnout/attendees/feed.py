@@ -10,7 +10,8 @@ from functools import cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from django.db.models import Q
+from django.db.models import Field, Func
+from django.db.models.lookups import GreaterThan
 
 from turnout.attendees.models import Attendee
 from turnout.checkins.models import CheckIn
@@ -90,13 +91,13 @@ def read_attendee_rows(attendee_ids: Collection[UUID]) -> dict[UUID, AttendeeRow
 
 @cache
 def _get_page_query(page_size: int) -> CompiledQuery:
-    return CompiledQuery(
-        ATTENDEE_VALUES.filter(
-            Q(revision__gt=Argument("revision")) | Q(id__gt=Argument("attendee_id")),
-            revision__gte=Argument("revision"),
-            event_id=Argument("event_id"),
-        ).order_by("revision", "id")[:page_size]
+    # A row comparison starts the index scan at the cursor, also among the rows of one revision.
+    is_after_cursor = GreaterThan(
+        Func("revision", "id", function="ROW", output_field=Field()),
+        Func(Argument("revision"), Argument("attendee_id"), function="ROW", output_field=Field()),
     )
+    rows = ATTENDEE_VALUES.filter(is_after_cursor, event_id=Argument("event_id"))
+    return CompiledQuery(rows.order_by("revision", "id")[:page_size])
 
 
 def _build_rows(attendee_values: list[tuple[Any, ...]]) -> list[AttendeeRow]:
