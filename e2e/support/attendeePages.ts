@@ -130,7 +130,7 @@ export async function visitPersonalPages(page: Page, organizer: Account, visit: 
   await visit('pass-unknown');
 }
 
-/** Opens the sponsor, unsubscribe and badge pages in turn, and calls `visit` with each name. */
+/** Opens the sponsor, cookie, unsubscribe and badge pages, and calls `visit` with each name. */
 export async function visitSecondaryPages(page: Page, organizer: Account, visit: Visitor) {
   const event = await organizer.createEvent(CONFERENCE);
   const attendee = await organizer.addAttendee(event);
@@ -144,6 +144,9 @@ export async function visitSecondaryPages(page: Page, organizer: Account, visit:
   await visit('sponsors');
   await pressButton(page, 'Don’t share with any sponsor');
   await visit('sponsors-off');
+  await page.context().clearCookies();
+  await pressButton(page, 'Turn sharing on');
+  await visit('cookies-blocked');
 
   await page.goto(`${portalUrl}/unsubscribe`);
   await visit('unsubscribe');
