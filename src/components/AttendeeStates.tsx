@@ -40,11 +40,11 @@ export function AttendeeSyncingState() {
   return (
     <EmptyState
       icon="refresh-cw"
-      title={t('badges.syncingTitle')}
-      message={t('badges.syncingMessage')}
+      title={t('attendeeDetail.syncingTitle')}
+      message={t('attendeeDetail.syncingMessage')}
     >
       <Button
-        label={t('badges.openSyncStatus')}
+        label={t('attendeeDetail.openSyncStatus')}
         variant="outlined"
         onPress={() => navigation.navigate('SyncStatus')}
       />

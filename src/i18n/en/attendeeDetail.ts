@@ -1,6 +1,9 @@
 export const attendeeDetail = {
   title: 'Attendee',
   offline: 'You’re offline. Check-in, undo and editing still work.',
+  syncingTitle: 'Waiting to sync',
+  syncingMessage: 'This will open as soon as this attendee’s changes have synced.',
+  openSyncStatus: 'View sync status',
   missingTitle: 'Attendee not found',
   missingMessage: 'They’re no longer on this event’s list.',
   deleted: 'This attendee was deleted. Their pass no longer works.',

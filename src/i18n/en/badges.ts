@@ -18,9 +18,6 @@ export const badges = {
   noBadgeTitle: 'No badge',
   noBadgeCancelled: 'This pass is cancelled, so it has no badge.',
   noBadgeVirtual: 'Online tickets don’t come with a badge.',
-  syncingTitle: 'Waiting to sync',
-  syncingMessage: 'This will open as soon as this attendee’s changes have synced.',
-  openSyncStatus: 'View sync status',
 
   allTitle: 'All badges',
   count_one: '1 badge',
