@@ -50,6 +50,28 @@ test('staff who are made organizers get the organizer’s tiles at once', async 
   await expect(secondPhone.getButton(/^Messages/)).toBeVisible();
 });
 
+test('staff who are made sponsor reps get the lead scanner at once', async ({
+  phone,
+  secondPhone,
+  organizer,
+}) => {
+  const event = await organizer.createEvent();
+  await organizer.call('post', '/events/{eventId}/sponsors', {
+    path: { eventId: event.id },
+    body: { name: 'Orbit', contactEmail: generateEmail('sponsor') },
+  });
+  await openHub(secondPhone, await createStaffMember(organizer, event), event);
+  await openHub(phone, organizer, event);
+
+  await phone.press(/^Team/);
+  await phone.press(/^Priya/);
+  await chooseOption(phone, 'Sponsor rep');
+  await chooseOption(phone, 'Orbit');
+  await phone.press('Save role');
+
+  await expect(secondPhone.getButton(/^My leads/i)).toBeVisible();
+});
+
 test('a removed member’s phone loses the event and its guests at once', async ({
   phone,
   secondPhone,

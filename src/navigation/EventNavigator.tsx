@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import React, { type ComponentType, useMemo } from 'react';
+import React, { type ComponentType, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEvents } from '../api/events';
 import type { Event } from '../api/types';
@@ -25,9 +25,18 @@ export function EventNavigator({ route }: RootScreenProps<'Event'>) {
 }
 
 function EventStack({ event }: { event: Event }) {
-  const navigation = useNavigation();
+  const navigation = useNavigation<RootScreenProps<'Event'>['navigation']>();
   const socket = useEventConnection(event);
   const pushGateway = useMemo(() => new SocketPushGateway(socket), [socket]);
+  const homeRouteName = event.role === 'sponsor_rep' ? 'LeadScanner' : 'EventHub';
+  const [initialRouteName] = useState(homeRouteName);
+
+  // A member who becomes a sponsor rep, or the reverse, has no access to the open screens.
+  useEffect(() => {
+    if (homeRouteName !== initialRouteName) {
+      navigation.replace('Event', { eventId: event.id });
+    }
+  }, [event.id, homeRouteName, initialRouteName, navigation]);
 
   function openAnnouncements(): void {
     navigation.navigate('Event', {
@@ -42,7 +51,7 @@ function EventStack({ event }: { event: Event }) {
       <EventSocketContext value={socket}>
         <PushGatewayContext value={pushGateway}>
           <Stack.Navigator
-            initialRouteName={event.role === 'sponsor_rep' ? 'LeadScanner' : 'EventHub'}
+            initialRouteName={initialRouteName}
             screenOptions={{ headerShown: false, freezeOnBlur: true }}
             screenLayout={renderLazyScreen}
           >

@@ -18,7 +18,7 @@ export function storeOpenScanner(state: InitialState | undefined): void {
 /** Returns the navigation state of the scanner that the app stopped in, while its event is live. */
 export function buildRestoredState(events: readonly Event[] = []): InitialState | undefined {
   const event = events.find(({ id }) => id === usePreferencesStore.getState().scannerEventId);
-  if (!event || getEventStatus(event, Date.now()) !== 'live') {
+  if (!event || event.role === 'sponsor_rep' || getEventStatus(event, Date.now()) !== 'live') {
     return undefined;
   }
   const eventState = { routes: [{ name: 'EventHub' }, { name: 'Scanner' }] };
