@@ -80,7 +80,7 @@ test('the app restarts in airplane mode, keeps its queue and scans', async ({
   await phone.setAirplaneMode(true);
   await admitPasses(phone, amara);
 
-  await phone.launch();
+  await phone.restartInAirplaneMode();
   await phone.press(event.name);
   await admitPasses(phone, jonas);
   await expect(phone.getButton('Sync status: 2 pending')).toBeVisible();
@@ -97,9 +97,8 @@ test('a restart returns to the open scanner, with the hub and Events behind it',
   const event = await organizer.createEvent();
   const attendee = await organizer.addAttendee(event);
   await phone.openScanner(organizer.email, event.name);
-  await phone.setAirplaneMode(true);
 
-  await phone.launch();
+  await phone.restartInAirplaneMode();
   await phone.showQrCode(getQrPayload(attendee));
 
   await expect(phone.getScanCard('accepted')).toContainText(attendee.firstName);

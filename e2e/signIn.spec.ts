@@ -22,11 +22,8 @@ test('the app opens signed in after a restart in airplane mode', async ({ phone,
   const event = await organizer.createEvent();
   await phone.openEvent(organizer.email, event.name);
   await phone.waitUntilSynced();
-  // The query cache is written at most once a second.
-  await phone.page.waitForTimeout(1_200);
 
-  await phone.setAirplaneMode(true);
-  await phone.launch();
+  await phone.restartInAirplaneMode();
 
   await expect(phone.getButton(event.name)).toBeVisible();
   await expect(phone.getText('You’re offline')).toBeVisible();

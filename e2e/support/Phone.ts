@@ -13,6 +13,13 @@ export class Phone {
     await this.page.waitForFunction(() => window.preview?.isReady());
   }
 
+  async restartInAirplaneMode(): Promise<void> {
+    // The query cache is written at most once a second.
+    await this.page.waitForTimeout(1_200);
+    await this.setAirplaneMode(true);
+    await this.launch();
+  }
+
   async signIn(email: string): Promise<void> {
     await this.launch();
     await this.page.evaluate(address => window.preview.signIn(address), email);
