@@ -13,7 +13,12 @@ const SOUND_URLS = import.meta.glob<string>('../../android/app/src/main/res/raw/
   import: 'default',
 });
 
-const SOUNDS = new Map(Object.entries(SOUND_URLS).map(([path, url]) => [path, new Audio(url)]));
+const SOUNDS = new Map(
+  Object.entries(SOUND_URLS).map(([path, src]) => [
+    path,
+    Object.assign(new Audio(), { preload: 'none', src }),
+  ]),
+);
 
 const LazyPdfView = lazy(() => import('./PdfView'));
 
