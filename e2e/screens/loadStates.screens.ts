@@ -8,58 +8,74 @@ interface LoadedScreen {
   name: string;
   /** The request that the screen waits for. */
   urlPattern: string;
-  /** The buttons that lead to the screen from the live event's first screen. */
-  buttons: (string | RegExp)[];
+  /** The buttons, tabs and chips that lead to the screen from the live event's first screen. */
+  controls: (string | RegExp)[];
   email?: string;
 }
 
+const UNPAID_ATTENDEE_CONTROLS = [/^Attendees/, /^Filters$/, /^Unpaid$/, /^Show \d/, / Unpaid$/];
+
 const SCREENS: LoadedScreen[] = [
-  { name: 'attendees', urlPattern: '**/attendees?*', buttons: [/^Attendees/] },
+  { name: 'attendees', urlPattern: '**/attendees?*', controls: [/^Attendees/] },
   {
     name: 'attendee',
     urlPattern: '**/attendees?*',
-    buttons: [/^Messages/, /^Reminder/, /Failed$/],
+    controls: [/^Messages/, /^Reminder/, /Failed$/],
   },
-  { name: 'agenda', urlPattern: '**/agenda', buttons: [/^Agenda/] },
-  { name: 'signage', urlPattern: '**/signage', buttons: ['Event settings', 'Signage'] },
-  { name: 'crm', urlPattern: '**/crm', buttons: ['Event settings', 'CRM'] },
-  { name: 'all-badges', urlPattern: '**/badges*', buttons: ['Event settings', 'Print all badges'] },
-  { name: 'reports', urlPattern: '**/reports', buttons: [/^Reports/] },
-  { name: 'team', urlPattern: '**/members', buttons: [/^Team/] },
-  { name: 'sponsors', urlPattern: '**/sponsors', buttons: [/^Sponsors/] },
-  { name: 'sponsor-reps', urlPattern: '**/members', buttons: [/^Sponsors/, 'Northwind Labs'] },
-  { name: 'my-leads', urlPattern: '**/leads', buttons: ['My leads'], email: SEED.sponsorRepEmail },
-  { name: 'messages', urlPattern: '**/messages', buttons: [/^Messages/] },
-  { name: 'message', urlPattern: '**/deliveries*', buttons: [/^Messages/, /^Reminder/] },
-  { name: 'composer', urlPattern: '**/messaging', buttons: [/^Messages/, 'New message'] },
+  { name: 'agenda', urlPattern: '**/agenda', controls: [/^Agenda/] },
+  { name: 'signage', urlPattern: '**/signage', controls: ['Event settings', 'Signage'] },
+  { name: 'crm', urlPattern: '**/crm', controls: ['Event settings', 'CRM'] },
+  {
+    name: 'all-badges',
+    urlPattern: '**/badges*',
+    controls: ['Event settings', 'Print all badges'],
+  },
+  { name: 'reports', urlPattern: '**/reports', controls: [/^Reports/] },
+  { name: 'team', urlPattern: '**/members', controls: [/^Team/] },
+  { name: 'sponsors', urlPattern: '**/sponsors', controls: [/^Sponsors/] },
+  { name: 'sponsor-reps', urlPattern: '**/members', controls: [/^Sponsors/, 'Northwind Labs'] },
+  { name: 'my-leads', urlPattern: '**/leads', controls: ['My leads'], email: SEED.sponsorRepEmail },
+  { name: 'messages', urlPattern: '**/messages', controls: [/^Messages/] },
+  { name: 'message', urlPattern: '**/deliveries*', controls: [/^Messages/, /^Reminder/] },
+  { name: 'automations', urlPattern: '**/messaging', controls: [/^Messages/, /^Automatic$/] },
+  { name: 'composer', urlPattern: '**/messaging', controls: [/^Messages/, 'New message'] },
   {
     name: 'composer-preview',
     urlPattern: '**/messages/preview',
-    buttons: [/^Messages/, 'New message', 'Preview'],
+    controls: [/^Messages/, 'New message', 'Preview'],
   },
-  { name: 'survey', urlPattern: '**/survey', buttons: [/^Follow-up/, 'Ask for feedback'] },
-  { name: 'content', urlPattern: '**/content', buttons: [/^Follow-up/, 'Share slides and links'] },
+  { name: 'survey', urlPattern: '**/survey', controls: [/^Follow-up/, 'Ask for feedback'] },
+  { name: 'content', urlPattern: '**/content', controls: [/^Follow-up/, 'Share slides and links'] },
   {
     name: 'time-zones',
     urlPattern: '**/setup-options*',
-    buttons: ['Event settings', 'Edit event', /^Time zone:/],
+    controls: ['Event settings', 'Edit event', /^Time zone:/],
+  },
+  {
+    name: 'badge',
+    urlPattern: '**/badge?*',
+    controls: [...UNPAID_ATTENDEE_CONTROLS, 'Print badge'],
   },
   {
     name: 'payments',
     urlPattern: '**/attendees/*/payments',
-    buttons: [/^Attendees/, /Unpaid$/, 'Payments'],
+    controls: [...UNPAID_ATTENDEE_CONTROLS, 'Payments'],
   },
   {
     name: 'pay-link',
     urlPattern: '**/payment-link',
-    buttons: [/^Attendees/, /Unpaid$/, 'Show pay link'],
+    controls: [...UNPAID_ATTENDEE_CONTROLS, 'Show pay link'],
   },
 ];
 
 async function openScreen(phone: Phone, screen: LoadedScreen): Promise<void> {
   await phone.openEvent(screen.email ?? SEED.organizerEmail, SEED.liveEventName);
-  for (const button of screen.buttons) {
-    await phone.press(button);
+  for (const name of screen.controls) {
+    const control = phone
+      .getButton(name)
+      .or(phone.page.getByRole('tab', { name }))
+      .or(phone.page.getByRole('radio', { name }));
+    await control.filter({ visible: true }).last().click();
   }
 }
 

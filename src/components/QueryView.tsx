@@ -2,32 +2,41 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import React, { type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../constants/theme';
-import { ErrorState, OfflineState } from './ErrorState';
+import { ErrorBanner, ErrorState, OfflineBanner, OfflineState } from './ErrorState';
 import { SkeletonRows } from './Skeleton';
 
 interface QueryViewProps<Data> {
   query: UseQueryResult<Data>;
   skeleton?: ReactNode;
-  /** For data that renders as its own list. The other states then get gutters and scrolling. */
-  isList?: boolean;
+  /**
+   * "list" is for data that renders as its own list: the other states get gutters and scrolling.
+   * "section" is for one part of a screen: its error and offline states are banners.
+   */
+  layout?: 'list' | 'section';
   children(data: Data): ReactNode;
 }
 
 /** Renders a query's data, also when it is stale, or else its error, offline or loading state. */
-export function QueryView<Data>({ query, skeleton, isList, children }: QueryViewProps<Data>) {
-  if (query.data !== undefined) {
-    return children(query.data);
+export function QueryView<Data>({ children, ...props }: QueryViewProps<Data>) {
+  if (props.query.data !== undefined) {
+    return children(props.query.data);
   }
-  const state = <NoDataState query={query} skeleton={skeleton} />;
-  return isList ? <ScrollView contentContainerStyle={styles.content}>{state}</ScrollView> : state;
+  const state = <NoDataState {...props} />;
+  return props.layout === 'list' ? (
+    <ScrollView contentContainerStyle={styles.content}>{state}</ScrollView>
+  ) : (
+    state
+  );
 }
 
-function NoDataState({ query, skeleton }: { query: UseQueryResult; skeleton: ReactNode }) {
+function NoDataState<Data>({ query, skeleton, layout }: Omit<QueryViewProps<Data>, 'children'>) {
+  const isSection = layout === 'section';
   if (query.isPaused) {
-    return <OfflineState />;
+    return isSection ? <OfflineBanner /> : <OfflineState />;
   }
   if (query.isError) {
-    return <ErrorState error={query.error} onRetry={query.refetch} />;
+    const errorProps = { error: query.error, onRetry: query.refetch };
+    return isSection ? <ErrorBanner {...errorProps} /> : <ErrorState {...errorProps} />;
   }
   return skeleton ?? <SkeletonRows />;
 }

@@ -1,10 +1,11 @@
-import React, { PureComponent } from 'react';
+import React, { PureComponent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import ShimmerPlaceholder from 'react-native-shimmer-placeholder';
 import Svg, { LinearGradient, Rect, Stop } from 'react-native-svg';
 import { colors, radii, spacing } from '../constants/theme';
+import { Card } from './Card';
 
 /** A class, because the library's types accept no function component as its gradient. */
 class ShimmerGradient extends PureComponent {
@@ -23,6 +24,8 @@ class ShimmerGradient extends PureComponent {
 }
 
 const SHIMMER_COLORS = [colors.track, colors.panel, colors.track];
+/** A card's heading row, padding and border. */
+const CARD_FRAME_HEIGHT = 84;
 
 interface SkeletonProps {
   height: number;
@@ -42,44 +45,75 @@ export function Skeleton({ height, width = '100%', radius = radii.input }: Skele
   );
 }
 
-/** The loading state of a list of ListRows. */
-export function SkeletonRows({ count = 6 }: { count?: number }) {
-  const { t } = useTranslation();
+function RowSkeleton({ wellRadius }: { wellRadius: number }) {
   return (
-    <View role="progressbar" aria-label={t('common.loading')}>
-      {Array.from({ length: count }, (_, index) => (
-        <View key={index} style={styles.row}>
-          <Skeleton width={40} height={40} radius={radii.pill} />
-          <View style={styles.lines}>
-            <Skeleton width="55%" height={14} />
-            <Skeleton width="35%" height={12} />
-          </View>
-        </View>
-      ))}
+    <View style={styles.row}>
+      <Skeleton width={40} height={40} radius={wellRadius} />
+      <View style={styles.lines}>
+        <Skeleton width="55%" height={14} />
+        <Skeleton width="35%" height={12} />
+      </View>
     </View>
   );
 }
 
-/** The loading state of a column of cards with the given heights. */
-export function SkeletonCards({
+function SkeletonGroup({ gap, children }: { gap: number; children: ReactNode }) {
+  const { t } = useTranslation();
+  return (
+    <View role="progressbar" aria-label={t('common.loading')} style={{ gap }}>
+      {children}
+    </View>
+  );
+}
+
+/** The loading state of a list of ListRows. */
+export function SkeletonRows({ count = 6 }: { count?: number }) {
+  return (
+    <SkeletonGroup gap={0}>
+      {Array.from({ length: count }, (_, index) => (
+        <RowSkeleton key={index} wellRadius={radii.pill} />
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+/** The loading state of a column of cards, each with about the given height. */
+export function SkeletonCards({ heights }: { heights: number[] }) {
+  return (
+    <SkeletonGroup gap={spacing.grid}>
+      {heights.map((height, index) => (
+        <Card key={index} isList>
+          <RowSkeleton wellRadius={radii.tile} />
+          {height > CARD_FRAME_HEIGHT && (
+            <View style={styles.cardBody}>
+              <Skeleton height={height - CARD_FRAME_HEIGHT} />
+            </View>
+          )}
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+/** The loading state of a column of pictures or fields with the given heights. */
+export function SkeletonBlocks({
   heights,
   radius = radii.panel,
 }: {
   heights: number[];
   radius?: number;
 }) {
-  const { t } = useTranslation();
   return (
-    <View role="progressbar" aria-label={t('common.loading')} style={styles.cards}>
+    <SkeletonGroup gap={spacing.grid}>
       {heights.map((height, index) => (
         <Skeleton key={index} height={height} radius={radius} />
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.grid, paddingVertical: 12 },
   lines: { flex: 1, gap: 8 },
-  cards: { gap: spacing.grid },
+  cardBody: { paddingBottom: spacing.card - 2 },
 });

@@ -8,7 +8,14 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export function Text({ variant = 'body', color = colors.text, align, style, ...props }: TextProps) {
+/** `align` defaults to left, so that a right-to-left name lines up with the text around it. */
+export function Text({
+  variant = 'body',
+  color = colors.text,
+  align = 'left',
+  style,
+  ...props
+}: TextProps) {
   return (
     <NativeText style={[typography[variant], { color, textAlign: align }, style]} {...props} />
   );

@@ -66,7 +66,11 @@ export function AgendaScreen({ navigation, route }: EventScreenProps<'Agenda'>) 
         value={tab}
         onChange={value => navigation.setParams({ tab: value })}
       />
-      <QueryView query={agendaQuery} skeleton={<SkeletonCards heights={SKELETON_HEIGHTS} />} isList>
+      <QueryView
+        query={agendaQuery}
+        skeleton={<SkeletonCards heights={SKELETON_HEIGHTS} />}
+        layout="list"
+      >
         {agenda => <List agenda={agenda} />}
       </QueryView>
       {isComposing && <AnnouncementSheet onClose={() => setIsComposing(false)} />}

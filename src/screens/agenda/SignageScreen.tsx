@@ -14,7 +14,7 @@ import { SwitchRow } from '../../components/form/SwitchRow';
 import { QrCode } from '../../components/QrCode';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { SkeletonCards } from '../../components/Skeleton';
+import { SkeletonBlocks } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { colors, radii, spacing } from '../../constants/theme';
@@ -51,7 +51,7 @@ export function SignageScreen() {
         />
       </Card>
       {event.signageEnabled ? (
-        <QueryView query={signageQuery} skeleton={<SkeletonCards heights={SKELETON_HEIGHTS} />}>
+        <QueryView query={signageQuery} skeleton={<SkeletonBlocks heights={SKELETON_HEIGHTS} />}>
           {({ displayUrl, isFeedConfigured }) => (
             <>
               {displayUrl && <DisplayLink url={displayUrl} />}

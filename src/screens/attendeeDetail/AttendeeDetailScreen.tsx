@@ -16,7 +16,7 @@ import { Screen } from '../../components/Screen';
 import { SkeletonCards } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { showErrorToast } from '../../components/toast';
-import { colors } from '../../constants/theme';
+import { colors, fontScales } from '../../constants/theme';
 import { getFullName, isCancelled } from '../../domain/attendees';
 import { findTicketType } from '../../domain/events';
 import { isQueued } from '../../domain/projection';
@@ -28,6 +28,8 @@ import { ActionList } from './ActionList';
 import { AttendeeHistory } from './AttendeeHistory';
 import { MainAction } from './MainAction';
 import { useAttendeeCommands } from './useAttendeeCommands';
+
+const MAX_HEADLINE_LENGTH = 28;
 
 export function AttendeeDetailScreen({ route }: EventScreenProps<'AttendeeDetail'>) {
   const { t } = useTranslation();
@@ -100,7 +102,13 @@ function Profile({ attendee }: { attendee: Attendee }) {
   return (
     <View style={styles.profile}>
       <Avatar name={name} size={72} />
-      <Text variant="headline" role="heading" align="center" style={styles.name}>
+      <Text
+        variant={name.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
+        role="heading"
+        align="center"
+        maxFontSizeMultiplier={fontScales.large}
+        style={styles.name}
+      >
         {name}
       </Text>
       <Text color={colors.textSecondary} align="center">

@@ -4,9 +4,9 @@ import type { ImportColumn, ImportFile, ImportMapping, ImportResult } from '../.
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ErrorBanner } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { describeError } from '../../i18n/describeError';
 import { joinDetails } from '../../i18n/formatText';
 import { useEvent } from '../../navigation/EventContext';
 import { useIsOnline } from '../../stores/network';
@@ -89,15 +89,7 @@ export function ColumnsStep(props: ColumnsStepProps) {
               isPinned
             />
           )}
-          {error && (
-            <Banner
-              icon="cloud-alert"
-              tone="danger"
-              message={describeError(error)}
-              action={{ label: t('common.retry'), onPress: props.onRetry }}
-              isPinned
-            />
-          )}
+          {error && <ErrorBanner error={error} onRetry={props.onRetry} isPinned />}
           <Button
             label={t('attendeeImport.previewRows', { count: result.rowCount })}
             isLoading={props.isUpdating}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListDownloadState } from '../../components/AttendeeStates';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
-import { SkeletonCards, SkeletonRows } from '../../components/Skeleton';
+import { SkeletonBlocks, SkeletonRows } from '../../components/Skeleton';
 import { radii, sizes } from '../../constants/theme';
 import { useEvent } from '../../navigation/EventContext';
 import type { EventScreenProps } from '../../navigation/types';
@@ -34,7 +34,7 @@ export function AttendeesScreen({ route }: EventScreenProps<'Attendees'>) {
       {isEmpty && <NoAttendees />}
       {!hasAttendees && !isListComplete && (
         <ListDownloadState>
-          <SkeletonCards heights={[sizes.control]} radius={radii.dialog} />
+          <SkeletonBlocks heights={[sizes.control]} radius={radii.dialog} />
           <SkeletonRows count={8} />
         </ListDownloadState>
       )}

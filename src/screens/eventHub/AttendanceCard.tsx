@@ -10,7 +10,7 @@ import { Card } from '../../components/Card';
 import { FORMAT_ICONS } from '../../components/EventChips';
 import { Icon } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
-import { SkeletonCards } from '../../components/Skeleton';
+import { SkeletonBlocks } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { Totals } from '../../components/Totals';
 import { Touchable } from '../../components/Touchable';
@@ -51,7 +51,7 @@ export function AttendanceCard({ status }: { status: EventStatus }) {
 
   if (!isListComplete) {
     return connection === 'online' ? (
-      <SkeletonCards heights={[CARD_HEIGHT]} />
+      <SkeletonBlocks heights={[CARD_HEIGHT]} />
     ) : (
       <Banner icon="cloud-download" tone="info" message={t('eventHub.listIncomplete')} />
     );

@@ -74,7 +74,7 @@ export function RegistrationScreen() {
       )}
       {registrationEnabled ? (
         <Card style={styles.card}>
-          <Text variant="header" align="center">
+          <Text variant="header" align="center" numberOfLines={2}>
             {name}
           </Text>
           <QrCode value={publicUrl} label={t('eventHub.registration.qrLabel')} size={184} />

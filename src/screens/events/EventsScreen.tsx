@@ -7,7 +7,7 @@ import type { Event } from '../../api/types';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
-import { SkeletonCards } from '../../components/Skeleton';
+import { SkeletonBlocks } from '../../components/Skeleton';
 import { colors, radii, shadows, sizes, spacing } from '../../constants/theme';
 import { isPastEvent } from '../../domain/events';
 import { normalizeText } from '../../domain/searchAttendees';
@@ -50,7 +50,7 @@ function EventsScreen({ isPast }: { isPast: boolean }) {
         <QueryView
           query={eventsQuery}
           skeleton={<EventsSkeleton columnCount={columnCount} />}
-          isList
+          layout="list"
         >
           {events => (
             <FlatList
@@ -89,7 +89,7 @@ function EventsSkeleton({ columnCount }: { columnCount: number }) {
     <View style={styles.skeleton}>
       {Array.from({ length: columnCount }, (_, index) => (
         <View key={index} style={styles.skeletonColumn}>
-          <SkeletonCards heights={SKELETON_HEIGHTS} radius={radii.cover} />
+          <SkeletonBlocks heights={SKELETON_HEIGHTS} radius={radii.cover} />
         </View>
       ))}
     </View>

@@ -72,7 +72,7 @@ export function DeliveryList({ message, header, onRefresh }: DeliveryListProps) 
       }
       ListEmptyComponent={
         query.isEnabled ? (
-          <QueryView query={query}>
+          <QueryView query={query} layout="section">
             {() => (
               <Text color={colors.textSecondary} style={styles.empty}>
                 {t(status ? 'messages.detail.noMatches' : 'messages.detail.noRecipients')}
@@ -105,6 +105,6 @@ function DeliveryRow({ delivery }: { delivery: Delivery }) {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
-  header: { gap: spacing.grid },
+  header: { gap: spacing.grid, paddingBottom: 4 },
   empty: { paddingVertical: spacing.card },
 });

@@ -39,7 +39,7 @@ export function MessageDetailScreen({ route }: EventScreenProps<'MessageDetail'>
       offlineMessage={t('messages.offline')}
       footer={hasActions && <MessageActions message={message} />}
     >
-      <QueryView query={query} isList>
+      <QueryView query={query} layout="list">
         {() =>
           message ? (
             <DeliveryList

@@ -25,7 +25,7 @@ export function SendLog({ onShowAutomations }: { onShowAutomations(): void }) {
   const query = useMessages(useEvent().id, { isLive: useIsFocused() });
   const refresh = useRefresh(query.refetch);
   return (
-    <QueryView query={query} skeleton={<SkeletonCards heights={[136, 136, 136]} />} isList>
+    <QueryView query={query} skeleton={<SkeletonCards heights={[136, 136, 136]} />} layout="list">
       {messages => (
         <SectionList
           sections={groupMessages(messages)}

@@ -9,7 +9,7 @@ import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { QrCode } from '../../components/QrCode';
 import { QueryView } from '../../components/QueryView';
-import { SkeletonCards } from '../../components/Skeleton';
+import { SkeletonBlocks } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { colors, spacing } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
@@ -22,7 +22,7 @@ export function PaymentLinkCard({ attendee }: { attendee: Attendee }) {
   const share = useAction(useAdapters().shareText);
   const size = Math.min(useWindowDimensions().width * QR_CODE_WIDTH_RATIO, MAX_QR_CODE_SIZE);
   return (
-    <QueryView query={usePaymentLink(attendee)} skeleton={<SkeletonCards heights={[420]} />}>
+    <QueryView query={usePaymentLink(attendee)} skeleton={<SkeletonBlocks heights={[420]} />}>
       {({ url }) => (
         <Card style={styles.card}>
           <View>

@@ -32,7 +32,7 @@ export function ReportsScreen() {
       offlineMessage={query.data ? t('reports.offline') : null}
       onRefresh={query.refetch}
     >
-      <QueryView query={query} skeleton={<SkeletonCards heights={[90, 240, 150, 240]} />}>
+      <QueryView query={query} skeleton={<SkeletonCards heights={[84, 240, 150, 240]} />}>
         {report => (
           <>
             {query.isError && isOnline && (

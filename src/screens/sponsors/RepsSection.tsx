@@ -27,7 +27,7 @@ export function RepsSection({ sponsorId }: { sponsorId: string }) {
   const [isInviting, setIsInviting] = useState(false);
   return (
     <Section title={t('sponsors.reps')} description={t('sponsors.repsDescription')}>
-      <QueryView query={query} skeleton={<SkeletonRows count={2} />}>
+      <QueryView query={query} layout="section" skeleton={<SkeletonRows count={2} />}>
         {members => (
           <Card isList>
             {members

@@ -56,6 +56,7 @@ function SponsorChoice({ value, onChange }: { value: string; onChange(id: string
   return (
     <QueryView
       query={useSponsors(useEvent().id)}
+      layout="section"
       skeleton={<Skeleton height={sizes.touchTarget} />}
     >
       {sponsors =>

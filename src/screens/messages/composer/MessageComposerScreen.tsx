@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useMessages, useMessagingSettings } from '../../../api/messages';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
-import { SkeletonCards } from '../../../components/Skeleton';
+import { SkeletonBlocks } from '../../../components/Skeleton';
 import { useNow } from '../../../hooks/useNow';
 import { useEvent } from '../../../navigation/EventContext';
 import type { EventScreenProps } from '../../../navigation/types';
@@ -22,7 +22,7 @@ export function MessageComposerScreen({ route }: EventScreenProps<'MessageCompos
   if (!settings) {
     return (
       <Screen title={title} offlineMessage={null}>
-        <QueryView query={settingsQuery} skeleton={<SkeletonCards heights={[64, 76, 76, 220]} />}>
+        <QueryView query={settingsQuery} skeleton={<SkeletonBlocks heights={[64, 76, 76, 220]} />}>
           {() => null}
         </QueryView>
       </Screen>

@@ -13,7 +13,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { QueryView } from '../../../components/QueryView';
 import { Sheet } from '../../../components/Sheet';
-import { SkeletonCards } from '../../../components/Skeleton';
+import { SkeletonBlocks } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/toast';
 import { colors, radii, spacing } from '../../../constants/theme';
@@ -32,7 +32,7 @@ export function PreviewSheet({ text, onClose }: { text: MessageText; onClose(): 
   const query = useMessagePreview(event.id, { ...text, recipientIndex });
   return (
     <Sheet title={t('messages.preview.title')} onClose={onClose} footer={<TestForm text={text} />}>
-      <QueryView query={query} skeleton={<SkeletonCards heights={[56, 280]} />}>
+      <QueryView query={query} skeleton={<SkeletonBlocks heights={[56, 280]} />}>
         {preview => (
           <View>
             <ListRow
