@@ -46,8 +46,13 @@ export function Tabs<Value extends string>({ options, value, onChange }: TabsPro
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: spacing.gutter },
-  tabs: { flexGrow: 1, borderBottomWidth: 1, borderBottomColor: colors.border },
+  strip: { flexGrow: 0, flexShrink: 0 },
+  tabs: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.gutter,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
   tab: {
     flexGrow: 1,
     alignItems: 'center',

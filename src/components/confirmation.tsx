@@ -1,11 +1,13 @@
 import React, { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { create } from 'zustand';
 import { colors, radii } from '../constants/theme';
 import { Button } from './Button';
 import { Text } from './Text';
+
+const MAX_HEIGHT_RATIO = 0.8;
 
 interface Confirmation {
   title: string;
@@ -34,6 +36,7 @@ export function confirmAction(confirmation: Confirmation): Promise<boolean> {
 export function ConfirmationHost() {
   const { t } = useTranslation();
   const hostId = useId();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const request = useConfirmationStore(state =>
     state.hostIds.at(-1) === hostId ? state.request : null,
   );
@@ -58,6 +61,7 @@ export function ConfirmationHost() {
       <ScrollView
         role="alertdialog"
         aria-label={request.title}
+        style={{ maxHeight }}
         contentContainerStyle={styles.content}
       >
         <Text variant="title" role="heading">
@@ -86,7 +90,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '88%',
     maxWidth: 400,
-    maxHeight: '90%',
     borderRadius: radii.dialog,
     backgroundColor: colors.surface,
   },

@@ -12,6 +12,7 @@ import { findRoomClash, isOutsideEvent, type SessionPhase } from '../../domain/a
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatTime } from '../../i18n/formatTime';
 import { useEvent } from '../../navigation/EventContext';
+import { formatTimeRange } from './formatSession';
 import { SpeakerAvatar } from './SpeakerAvatar';
 
 const MAX_AVATAR_COUNT = 3;
@@ -34,17 +35,24 @@ export function SessionCard({ session, agenda, phase, onPress }: SessionCardProp
   const hasClash = isOwner && findRoomClash(session, agenda.sessions) !== undefined;
   const isOutside = isOwner && isOutsideEvent(session, event);
   const textColor = phase === 'ended' ? colors.textSecondary : colors.text;
+  const timeColor = phase === 'running' ? colors.accentText : textColor;
 
   return (
     <Touchable onPress={onPress} style={isLargeText ? styles.stack : styles.row}>
-      <View style={isLargeText ? styles.stackedTimes : styles.times}>
-        <Text variant="labelStrong" color={phase === 'running' ? colors.accentText : textColor}>
-          {formatTime(session.startsAt, event.timeZone)}
+      {isLargeText ? (
+        <Text variant="labelStrong" color={timeColor}>
+          {formatTimeRange(session, event.timeZone)}
         </Text>
-        <Text variant="caption" color={colors.textSecondary}>
-          {formatTime(session.endsAt, event.timeZone)}
-        </Text>
-      </View>
+      ) : (
+        <View style={styles.times}>
+          <Text variant="labelStrong" color={timeColor}>
+            {formatTime(session.startsAt, event.timeZone)}
+          </Text>
+          <Text variant="caption" color={colors.textSecondary}>
+            {formatTime(session.endsAt, event.timeZone)}
+          </Text>
+        </View>
+      )}
       <Card
         style={[styles.card, !isLargeText && styles.fill, phase !== 'upcoming' && styles[phase]]}
       >
@@ -91,7 +99,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },
   times: { minWidth: TIME_COLUMN_WIDTH, paddingTop: 14 },
   stack: { gap: 4 },
-  stackedTimes: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.grid },
   fill: { flex: 1 },
   card: { gap: 6, paddingHorizontal: 14, paddingVertical: spacing.grid },
   running: { borderColor: colors.accent },

@@ -7,7 +7,6 @@ import type { Attendee } from '../../api/types';
 import { AttendeeGoneState, AttendeeSyncingState } from '../../components/AttendeeStates';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
@@ -83,7 +82,7 @@ function PrintableBadge({ attendee }: { attendee: Attendee }) {
     );
   }
   const footer = (
-    <ButtonRow>
+    <>
       <Button
         label={t('badges.print')}
         icon="printer"
@@ -97,7 +96,7 @@ function PrintableBadge({ attendee }: { attendee: Attendee }) {
         isDisabled={!links}
         onPress={() => links && share.run(links.homePrintUrl)}
       />
-    </ButtonRow>
+    </>
   );
   return (
     <Screen title={t('badges.title')} footer={footer}>
