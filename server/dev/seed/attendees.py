@@ -16,6 +16,7 @@ from turnout.attendees.pricing import assign_ticket_type
 from turnout.attendees.seats import assign_seat
 from turnout.checkins.models import OnlineAttendance
 from turnout.checkins.services import Scan, record_check_ins
+from turnout.events.locking import advance_revision
 from turnout.events.models import Event
 
 STAFF_NOTES = ["VIP: greet at the door", "Step-free access needed", "Table 4, vegetarian"]
@@ -42,9 +43,16 @@ def _create_attendees(
     ticket_types = list(event.ticket_types.all())
     last_registration = min(event.opens_at, timezone.now())
     attendees = []
+    revision = advance_revision(event.id)
     for index, person in enumerate(generate_people(count=count, generator=generator)):
         created_at = last_registration - timedelta(days=generator.triangular(0, 40, 6))
-        attendee = Attendee(event=event, source=AttendeeSource.WEB, created_at=created_at, **person)
+        attendee = Attendee(
+            event=event,
+            source=AttendeeSource.WEB,
+            created_at=created_at,
+            revision=revision,
+            **person,
+        )
         [ticket_type] = generator.choices(ticket_types, ticket_weights)
         attendee.amount_paid_cents = ticket_type.price_cents if generator.random() < 0.92 else 0
         assign_ticket_type(attendee, ticket_type)
