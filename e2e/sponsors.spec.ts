@@ -68,7 +68,7 @@ test('a lead captured offline with a note is exported after reconnecting', async
   await expect(phone.getButton(/Amara Okafor.*Wants a demo/)).toBeVisible();
 
   const download = phone.page.waitForEvent('download');
-  await phone.press('Export CSV');
+  await phone.press('Export');
   expect(await readFile(await (await download).path(), 'utf8')).toContain(
     'Kite Studio,4,Wants a demo',
   );

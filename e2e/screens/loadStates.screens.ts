@@ -46,6 +46,7 @@ const SCREENS: LoadedScreen[] = [
   },
   { name: 'survey', urlPattern: '**/survey', controls: [/^Follow-up/, 'Ask for feedback'] },
   { name: 'content', urlPattern: '**/content', controls: [/^Follow-up/, 'Share slides and links'] },
+  { name: 'certificate', urlPattern: '**/content', controls: [/^Follow-up/, 'Send certificates'] },
   {
     name: 'time-zones',
     urlPattern: '**/setup-options*',

@@ -21,6 +21,7 @@ test('team', async ({ phone, secondPhone }) => {
   await phone.press('Close');
   await phone.press(/^Discard$/);
   await phone.setAirplaneMode(true);
+  await expect(phone.getText('Active', { exact: true })).toHaveCount(0);
   await capture(phone.page, 'team-offline');
 });
 

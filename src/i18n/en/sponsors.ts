@@ -61,7 +61,7 @@ export const sponsors = {
   sharedByAttendee: 'Shared online, {{time}}',
   searchLeads: 'Name, company or note',
   scanBadge: 'Scan a badge',
-  export: 'Export CSV',
+  export: 'Export',
   leadsOffline: 'You’re offline. Keep scanning and editing; exporting needs a connection.',
   noLeadsTitle: 'No leads yet',
   noLeadsMessage: 'Scan a visitor’s badge, then add a note and a rating.',

@@ -10,7 +10,7 @@ import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { useForm } from '../../components/form/useForm';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { SkeletonCards } from '../../components/Skeleton';
+import { SkeletonBlocks } from '../../components/Skeleton';
 import { useEvent } from '../../navigation/EventContext';
 import { useIsOnline } from '../../stores/network';
 import { CertificateSample } from './CertificateSample';
@@ -22,7 +22,7 @@ export function CertificateScreen() {
     <CertificateForm settings={query.data.certificate} />
   ) : (
     <Screen title={t('followUp.certificate.title')}>
-      <QueryView query={query} skeleton={<SkeletonCards heights={[248, 76, 76, 76]} />}>
+      <QueryView query={query} skeleton={<SkeletonBlocks heights={[248, 76, 76, 76]} />}>
         {() => null}
       </QueryView>
     </Screen>
