@@ -1,6 +1,6 @@
 import React, { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { create } from 'zustand';
 import { colors, radii } from '../constants/theme';
@@ -58,18 +58,13 @@ export function ConfirmationHost() {
 
   return (
     <Dialog visible onDismiss={() => closeDialog(false)} style={styles.dialog}>
-      <ScrollView
-        role="alertdialog"
-        aria-label={request.title}
-        style={{ maxHeight }}
-        contentContainerStyle={styles.content}
-      >
-        <Text variant="title" role="heading">
-          {request.title}
-        </Text>
-        <Text color={colors.textSecondary} style={styles.message}>
-          {request.message}
-        </Text>
+      <View role="alertdialog" aria-label={request.title} style={[styles.content, { maxHeight }]}>
+        <ScrollView style={styles.scroller} contentContainerStyle={styles.text}>
+          <Text variant="title" role="heading">
+            {request.title}
+          </Text>
+          <Text color={colors.textSecondary}>{request.message}</Text>
+        </ScrollView>
         <Button
           label={request.confirmLabel}
           variant={request.isDestructive ? 'danger' : 'filled'}
@@ -80,7 +75,7 @@ export function ConfirmationHost() {
           variant="text"
           onPress={() => closeDialog(false)}
         />
-      </ScrollView>
+      </View>
     </Dialog>
   );
 }
@@ -94,5 +89,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   content: { gap: 8, paddingHorizontal: 24, paddingBottom: 12 },
-  message: { marginBottom: 12 },
+  scroller: { flexGrow: 0, marginBottom: 12 },
+  text: { gap: 8 },
 });
