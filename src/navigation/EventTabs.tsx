@@ -17,6 +17,7 @@ export function EventTabs() {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textSecondary,
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: typography.captionStrong,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}

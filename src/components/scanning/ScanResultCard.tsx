@@ -8,6 +8,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 export const SCAN_CARD_MIN_HEIGHT = 216;
+const LONG_NAME_LENGTH = 28;
 
 export interface ScanCardContent {
   tone: ScanTone;
@@ -56,7 +57,12 @@ export function ScanResultCard({
       </View>
       <View style={styles.identity}>
         {name && (
-          <Text variant="display" color={text} numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant={name.length > LONG_NAME_LENGTH ? 'title' : 'display'}
+            color={text}
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.4}
+          >
             {name}
           </Text>
         )}

@@ -3,6 +3,7 @@ import React, { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes } from '../../constants/theme';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { joinDetails } from '../../i18n/formatText';
 import { useSyncSummary } from '../../sync/hooks';
 import { Icon } from '../Icon';
@@ -18,6 +19,7 @@ interface ScannerHeadingProps {
 export const ScannerHeading = memo(({ title, isDownloading }: ScannerHeadingProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const { connection, pendingCount, failedCount } = useSyncSummary();
   const isOnline = connection === 'online';
   const isIdle = isOnline && pendingCount + failedCount === 0;
@@ -30,7 +32,7 @@ export const ScannerHeading = memo(({ title, isDownloading }: ScannerHeadingProp
   return (
     <Touchable onPress={() => navigation.navigate('SyncStatus')} style={styles.heading}>
       <Text
-        variant="header"
+        variant={isNarrow ? 'bodyStrong' : 'header'}
         color={colors.textInverse}
         numberOfLines={1}
         maxFontSizeMultiplier={1.4}
