@@ -1,13 +1,15 @@
-import { buildAttendee, buildEvent } from '../../test/factories';
+import { buildAttendee, buildCheckIn, buildEvent } from '../../test/factories';
 import { FakeStorage } from '../../test/FakeStorage';
 import { AttendeeCache } from './AttendeeCache';
 
-const PREFIX = 'v1/users/user/cache/events/event/';
-const POSITION = { cursor: '7', isComplete: true, syncedAt: null };
 const event = buildEvent();
-const rows = Array.from({ length: 1_150 }, () => buildAttendee(event));
+const PREFIX = `v1/users/user/cache/events/${event.id}/`;
+const POSITION = { cursor: '7', isComplete: true, syncedAt: null };
+const rows = Array.from({ length: 1_120 }, () =>
+  buildAttendee(event, { checkIns: [buildCheckIn()] }),
+);
 
-/** Format v1, in the key order of the phone's storage: `chunks/10` comes before `chunks/2`. */
+/** The storage of release 1.0.0. In its key order, `chunks/10` comes before `chunks/2`. */
 function buildStorage(): FakeStorage {
   const chunks = Array.from({ length: 12 }, (_, index): [string, string] => [
     `${PREFIX}chunks/${index}`,
@@ -19,16 +21,34 @@ function buildStorage(): FakeStorage {
 }
 
 async function loadCache(storage: FakeStorage): Promise<AttendeeCache> {
-  const cache = new AttendeeCache(storage, 'user', 'event');
+  const cache = new AttendeeCache(storage, 'user', event.id);
   await cache.load();
   return cache;
 }
 
-test('a cache in format v1 opens whole', async () => {
+test('a cache of release 1.0.0 opens whole', async () => {
   const cache = await loadCache(buildStorage());
 
   expect(cache).toMatchObject({ rows, position: POSITION });
 });
+
+test.each([0, 1, 2, 23])(
+  'a conversion that stops after %d writes loses no row',
+  async writeCount => {
+    const storage = buildStorage();
+    let remainingWriteCount = writeCount;
+    storage.beforeWrite = () => {
+      if (remainingWriteCount-- <= 0) {
+        throw new Error('The app has stopped.');
+      }
+    };
+    await expect(loadCache(storage)).rejects.toThrow('The app has stopped.');
+
+    const cache = await loadCache(new FakeStorage(storage.values));
+
+    expect(cache.rows).toEqual(rows);
+  },
+);
 
 test('a changed row replaces its stored version', async () => {
   const storage = buildStorage();

@@ -9,13 +9,15 @@ import {
   removeKeys,
   writeJsonEntries,
 } from './keyValueStorage';
+import { migrateAttendeeChunks } from './migrateAttendeeChunks';
 import { Mutex } from './Mutex';
+import { type PackedRow, packRow, unpackRow } from './packedRows';
 
 /**
- * A chunk is about 60 KB, so a scan rewrites little and long scan histories stay under 2 MB.
+ * A chunk is about 16 KB, so a scan rewrites little and long scan histories stay under 2 MB.
  * The number is part of the storage format: every chunk but the last is full.
  */
-const ROWS_PER_CHUNK = 100;
+const ROWS_PER_CHUNK = 50;
 
 export interface FeedPosition {
   cursor: string;
@@ -39,14 +41,15 @@ export class AttendeeCache implements AttendeeTable {
   constructor(
     private readonly storage: KeyValueStorage,
     userId: string,
-    eventId: string,
+    private readonly eventId: string,
   ) {
     this.prefix = getAttendeeCachePrefix(userId, eventId);
   }
 
   async load(): Promise<void> {
+    await migrateAttendeeChunks(this.storage, this.prefix);
     const [chunks, position] = await Promise.all([
-      readJsonByPrefix<Attendee[]>(this.storage, `${this.prefix}chunks/`),
+      readJsonByPrefix<PackedRow[]>(this.storage, `${this.prefix}rows/`),
       readJson<FeedPosition>(this.storage, `${this.prefix}position`),
     ]);
     const orderedChunks = Array.from({ length: chunks.size }, (_, index) => chunks.get(`${index}`));
@@ -55,7 +58,7 @@ export class AttendeeCache implements AttendeeTable {
       return this.removeStoredKeys();
     }
     for (const chunk of orderedChunks) {
-      chunk?.forEach(row => this.setRow(this.rows.length, row));
+      chunk?.forEach(values => this.setRow(this.rows.length, unpackRow(values, this.eventId)));
     }
     this.position = position ?? this.position;
   }
@@ -77,8 +80,8 @@ export class AttendeeCache implements AttendeeTable {
       await writeJsonEntries(
         this.storage,
         chunkIndexes.map(index => [
-          `${this.prefix}chunks/${index}`,
-          this.rows.slice(index * ROWS_PER_CHUNK, (index + 1) * ROWS_PER_CHUNK),
+          `${this.prefix}rows/${index}`,
+          this.rows.slice(index * ROWS_PER_CHUNK, (index + 1) * ROWS_PER_CHUNK).map(packRow),
         ]),
       );
       this.unsavedChunkIndexes.clear();
