@@ -1,8 +1,8 @@
 export const REQUEST_TIMEOUT_MS = 15_000;
 export const FILE_TRANSFER_TIMEOUT_MS = 120_000;
 
-/** How long a scan waits for the server's decision before the phone decides from its cache. */
-export const LIVE_DECISION_TIMEOUT_MS = 1_000;
+/** How long a scan waits for the server's decision. With its storage writes, that is about 1 s. */
+export const LIVE_DECISION_TIMEOUT_MS = 900;
 /** How long a QR code must be out of view before it is read again. */
 export const CODE_REREAD_DELAY_MS = 3_000;
 
