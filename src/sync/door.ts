@@ -17,6 +17,8 @@ export interface ScanDecision {
   attendee: Attendee | undefined;
   scannedAt: string;
   isDecidedByServer: boolean;
+  /** When the cache was last read to its end. Null until the first download has finished. */
+  listSyncedAt: string | null;
 }
 
 type PendingScan = PendingOp & ScanOperation;
@@ -119,6 +121,7 @@ async function decideAndStore(
     attendee: (await state.getSnapshot(scan.eventId)).findByPassCode(passCode),
     scannedAt: scan.payload.scannedAt,
     isDecidedByServer: result !== null,
+    listSyncedAt: (await state.loadCache(scan.eventId)).position.syncedAt,
   };
 }
 

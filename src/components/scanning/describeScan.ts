@@ -11,8 +11,6 @@ import type { ScanCardContent } from './ScanResultCard';
 export interface ScanContext {
   event: Event;
   userId: string;
-  isListComplete: boolean;
-  lastSyncTime: string | null;
 }
 
 /** Returns the card for a decision, in the words that staff read at the door. */
@@ -43,16 +41,16 @@ export function describeForeignCode(refusal: 'invalid' | 'wrong_event'): ScanCar
 }
 
 function describeUnknownCode(
-  { isDecidedByServer }: ScanDecision,
-  { event, isListComplete, lastSyncTime }: ScanContext,
+  { isDecidedByServer, listSyncedAt }: ScanDecision,
+  { event }: ScanContext,
 ): Pick<ScanCardContent, 'title' | 'detail'> {
   if (isDecidedByServer) {
     return { title: t('scanner.refusal.invalid'), detail: t('scanner.invalidDetail') };
   }
-  if (!isListComplete || !lastSyncTime) {
+  if (!listSyncedAt) {
     return { title: t('scanner.listIncomplete'), detail: t('scanner.listIncompleteDetail') };
   }
-  const time = formatRecentTime(lastSyncTime, event.timeZone);
+  const time = formatRecentTime(listSyncedAt, event.timeZone);
   return { title: t('scanner.notOnList'), detail: t('scanner.notOnListDetail', { time }) };
 }
 

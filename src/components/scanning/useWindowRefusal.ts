@@ -10,6 +10,13 @@ export function useWindowRefusal(): ScanCardContent | null {
   const now = useNow();
   const reason = getWindowRefusal(context.event, now);
   const scannedAt = new Date(now).toISOString();
-  const decision = { id: '', reason, attendee: undefined, scannedAt, isDecidedByServer: false };
+  const decision = {
+    id: '',
+    reason,
+    attendee: undefined,
+    scannedAt,
+    isDecidedByServer: false,
+    listSyncedAt: null,
+  };
   return reason && describeDecision(decision, context);
 }
