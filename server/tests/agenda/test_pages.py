@@ -84,5 +84,5 @@ def test_page_takes_a_constant_number_of_queries(
     for _ in range(5):
         create_session(event, speaker_ids=[create_speaker(event).id])
 
-    with django_assert_num_queries(5):
+    with django_assert_num_queries(4):
         client.get(f"{portal_path}/agenda")

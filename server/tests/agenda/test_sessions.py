@@ -116,5 +116,5 @@ def test_agenda_takes_a_constant_number_of_queries(event, owner_client, django_a
         create_session(event, speaker_ids=[create_speaker(event).id])
         post_announcement(event)
 
-    with django_assert_num_queries(6):
+    with django_assert_num_queries(5):
         owner_client.get(f"/events/{event.id}/agenda")

@@ -51,7 +51,7 @@ class Session(UUIDModel):
 
     @cached_property
     def speaker_list(self) -> list[Speaker]:
-        """`list_sessions` prefetches into this, which spares a queryset for each session."""
+        """`list_sessions_and_speakers` sets this, which spares a query for each session."""
         return list(self.speakers.all())
 
 

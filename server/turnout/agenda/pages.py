@@ -36,6 +36,7 @@ class AgendaPageView(AttendeeView):
             "agenda/page.html",
             agenda=agenda,
             cards=[_build_card(session, self.event.zone, now) for session in agenda.sessions],
+            shows_viewer_time=self.attendee.ticket_type.is_virtual,
             zone_name=format_zone_name(self.event.time_zone),
             stale_in_seconds=_get_seconds_until_stale(agenda.sessions, now),
         )

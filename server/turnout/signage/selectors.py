@@ -1,7 +1,7 @@
 from typing import Any
 
 from turnout.agenda.models import Session
-from turnout.agenda.selectors import list_sessions
+from turnout.agenda.selectors import list_sessions_and_speakers
 from turnout.core.links import build_public_url
 from turnout.events.models import Event
 
@@ -20,6 +20,7 @@ def get_display_url(event: Event) -> str | None:
 
 def build_display_content(event: Event, *, photo_origin: str = "") -> dict[str, Any]:
     """Return all that the display page and the signage feed receive. It has no attendee data."""
+    sessions, _ = list_sessions_and_speakers(event)
     announcements = event.announcements.filter(to_signage=True)[:DISPLAYED_ANNOUNCEMENT_COUNT]
     return {
         "event": {
@@ -30,7 +31,7 @@ def build_display_content(event: Event, *, photo_origin: str = "") -> dict[str, 
             "endsAt": event.ends_at,
             "timeZone": event.time_zone,
         },
-        "sessions": [_describe_session(session, photo_origin) for session in list_sessions(event)],
+        "sessions": [_describe_session(session, photo_origin) for session in sessions],
         "announcements": [
             {"id": item.id, "text": item.text, "postedAt": item.posted_at} for item in announcements
         ],

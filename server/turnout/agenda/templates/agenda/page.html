@@ -1,5 +1,5 @@
 {% extends "portal/subpage.html" %}
-{% load lucide static %}
+{% load agenda lucide static %}
 
 {% block title %}Agenda · {{ event.name }}{% endblock %}
 
@@ -35,7 +35,22 @@
           <p class="secondary">{{ zone_name }}</p>
         </header>
         <ol class="stack agenda-list">
-          {% for session, day, time_range, is_over, is_now in day_cards %}{% include "agenda/_session.html" %}{% endfor %}
+          {% for session, day, time_range, is_over, is_now in day_cards %}
+            <li class="card session{% if is_over %} is-over{% elif is_now %} is-now{% endif %}">
+              <p class="session-time">
+                <span>{{ time_range }}{% if shows_viewer_time %}{% include "agenda/_viewer_time.html" with instant=session.starts_at %}{% endif %}</span>
+                {% if is_over %}<span class="session-chip">Ended</span>{% elif is_now %}<span class="session-chip">Now</span>{% endif %}
+              </p>
+              <h3 dir="auto">{{ session.title }}</h3>
+              {% if session.room %}<p class="secondary session-room">{{ room_icon }}{{ session.room }}</p>{% endif %}
+              {% if session.description and not is_over %}<p class="secondary" dir="auto">{{ session.description|linebreaksbr }}</p>{% endif %}
+              {% if session.speaker_list %}
+                <p class="session-speakers">
+                  {% for speaker in session.speaker_list %}<a href="#speaker-{{ speaker.id }}">{{ speaker|render_avatar }}{{ speaker.name }}</a>{% endfor %}
+                </p>
+              {% endif %}
+            </li>
+          {% endfor %}
         </ol>
       </section>
     {% empty %}
@@ -52,7 +67,7 @@
         <ul class="stack agenda-list">
           {% for speaker in agenda.speakers %}
             <li id="speaker-{{ speaker.id }}" class="card speaker">
-              {% include "agenda/_avatar.html" %}
+              {{ speaker|render_avatar }}
               <div>
                 <h3>{{ speaker.name }}</h3>
                 {% if speaker.headline %}<p class="secondary">{{ speaker.headline }}</p>{% endif %}
