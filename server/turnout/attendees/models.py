@@ -108,6 +108,9 @@ class Attendee(UUIDModel):
                 fields=["event"], condition=Q(deleted_at__isnull=False), name="attendee_deleted"
             ),
             models.Index(
+                fields=["event"], condition=Q(shares_with_sponsors=False), name="attendee_opted_out"
+            ),
+            models.Index(
                 fields=["hold_expires_at"],
                 condition=Q(hold_expires_at__isnull=False),
                 name="attendee_hold",
@@ -124,6 +127,13 @@ class Attendee(UUIDModel):
                 fields=["ticket_type"],
                 condition=Q(deleted_at=None, status__in=SEAT_HOLDING_STATUSES),
                 name="attendee_seated",
+            ),
+            # The reports read this instead of the table's wide rows.
+            models.Index(
+                fields=["event"],
+                include=["id", "ticket_type", "source", "seat_taken_at", "created_at"],
+                condition=Q(deleted_at=None, status__in=SEAT_HOLDING_STATUSES),
+                name="attendee_report",
             ),
         ]
 

@@ -77,6 +77,20 @@ class CheckIn(models.Model):
                 name="first_admission_is_admitted",
             ),
         ]
+        # The reports read these instead of the table.
+        indexes = [
+            models.Index(
+                fields=["event"],
+                include=["attendee", "scanned_at"],
+                condition=Q(is_first_admission=True),
+                name="check_in_first_admission",
+            ),
+            models.Index(
+                fields=["event"],
+                condition=Q(result=CheckInResult.DUPLICATE, undone_at=None),
+                name="check_in_duplicate",
+            ),
+        ]
 
     @property
     def is_admission(self) -> bool:

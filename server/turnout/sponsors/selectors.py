@@ -1,18 +1,25 @@
 from uuid import UUID
 
-from django.db.models import Count, Q, QuerySet
+from django.db.models import Count, Exists, OuterRef, Q, QuerySet
 
+from turnout.attendees.models import Attendee
 from turnout.core.errors import ForbiddenError, NotFoundError
 from turnout.events.models import Event, Membership
 from turnout.sponsors.models import Lead, Sponsor
 
-IS_SHAREABLE = Q(attendee__shares_with_sponsors=True, attendee__deleted_at=None)
+# Excluding the event's few opted-out and deleted attendees costs less than joining all the others.
+IS_SHAREABLE = ~Exists(
+    Attendee.objects.filter(
+        Q(shares_with_sponsors=False) | Q(deleted_at__isnull=False),
+        id=OuterRef("attendee_id"),
+        event_id=OuterRef("event_id"),
+    )
+)
 
 
 def filter_shareable_leads(event: Event) -> QuerySet[Lead]:
     """Return the event's leads, without those of attendees who opted out or were deleted."""
-    # The second condition lets PostgreSQL join only this event's attendees.
-    return Lead.objects.filter(IS_SHAREABLE, event=event, attendee__event=event)
+    return Lead.objects.filter(IS_SHAREABLE, event=event)
 
 
 def list_sponsor_leads(sponsor: Sponsor) -> QuerySet[Lead]:

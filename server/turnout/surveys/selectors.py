@@ -1,18 +1,11 @@
 from collections import Counter, defaultdict
 
-from django.db import connection
-from django.db.models import QuerySet
+from django.db.models import Case, Count, Expression, QuerySet, Value, When
+from django.db.models.fields.json import KeyTextTransform
 
 from turnout.attendees.models import Attendee
 from turnout.events.models import Event
 from turnout.surveys.models import QuestionKind, SurveyQuestion, SurveyResponse
-
-# The ORM cannot join a set-returning function such as jsonb_each_text.
-COUNT_ANSWERS_SQL = """
-    SELECT answer.key, CASE WHEN answer.key = ANY(%s) THEN '' ELSE answer.value END, count(*)
-    FROM ({responses}) AS response, jsonb_each_text(response.answers) AS answer
-    GROUP BY 1, 2
-"""
 
 
 def filter_responses(event: Event) -> QuerySet[SurveyResponse]:
@@ -32,11 +25,21 @@ def list_active_questions(event: Event) -> list[SurveyQuestion]:
 
 def count_answers(*, event: Event, questions: list[SurveyQuestion]) -> dict[str, Counter[str]]:
     """Count the answers by `answer_key` and value. Text answers all count under the value ""."""
-    text_keys = [item.answer_key for item in questions if item.kind == QuestionKind.TEXT]
-    responses_sql, parameters = filter_responses(event).values("answers").query.sql_with_params()
     counts: dict[str, Counter[str]] = defaultdict(Counter)
-    with connection.cursor() as cursor:
-        cursor.execute(COUNT_ANSWERS_SQL.format(responses=responses_sql), [text_keys, *parameters])
-        for answer_key, value, count in cursor.fetchall():
-            counts[answer_key][value] = count
+    if not questions:
+        return counts
+    keys = [question.answer_key for question in questions]
+    # One row for each distinct combination of answers, so that the responses are read only once.
+    rows = filter_responses(event).values_list(*map(_build_answer_expression, questions))
+    for *values, response_count in rows.annotate(response_count=Count("*")):
+        for key, value in zip(keys, values, strict=True):
+            if value is not None:
+                counts[key][value] += response_count
     return counts
+
+
+def _build_answer_expression(question: SurveyQuestion) -> Expression:
+    """Return the value under which a response counts, which is null if it skipped `question`."""
+    if question.kind == QuestionKind.TEXT:
+        return Case(When(answers__has_key=question.answer_key, then=Value("")))
+    return KeyTextTransform(question.answer_key, "answers")
