@@ -1,9 +1,11 @@
 """Writes that bypass the ORM's SQL compiler, which takes longer than PostgreSQL takes to run them.
 
-Each instance must already hold its primary key and only values that psycopg can adapt.
+Each instance must already hold its primary key and only values that psycopg can adapt. No field's
+`pre_save` runs, so `auto_now` has no effect.
 """
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Callable, Iterable, Sequence
+from operator import attrgetter
 from typing import Any, TypeVar
 
 from django.db import connection, models
@@ -16,9 +18,10 @@ ModelT = TypeVar("ModelT", bound=models.Model)
 def copy_instances(model: type[ModelT], instances: Iterable[ModelT]) -> None:
     """Insert new rows with COPY."""
     statement = f"COPY {_format_table_columns(model)} FROM STDIN"
+    get_values = _build_values_getter(model)
     with connection.cursor() as cursor, cursor.copy(statement) as copy:
         for instance in instances:
-            copy.write_row(_list_values(instance))
+            copy.write_row(get_values(instance))
 
 
 def upsert_instances(
@@ -34,7 +37,7 @@ def upsert_instances(
         f" ON CONFLICT (id) DO UPDATE SET {assignments}"
     )
     with open_prepared_cursor() as cursor:
-        cursor.executemany(statement, [_list_values(instance) for instance in instances])
+        cursor.executemany(statement, list(map(_build_values_getter(model), instances)))
 
 
 def _format_table_columns(model: type[models.Model]) -> str:
@@ -42,5 +45,5 @@ def _format_table_columns(model: type[models.Model]) -> str:
     return f'"{model._meta.db_table}" ({columns})'
 
 
-def _list_values(instance: models.Model) -> list[Any]:
-    return [field.pre_save(instance, add=True) for field in instance._meta.concrete_fields]
+def _build_values_getter(model: type[ModelT]) -> Callable[[ModelT], tuple[Any, ...]]:
+    return attrgetter(*(field.attname for field in model._meta.concrete_fields))

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import NamedTuple
 
 from django.db import models
 
@@ -21,6 +22,8 @@ from turnout.imports.vocabulary import ImportField, normalize_text
 MAX_CONTACT_LENGTH = 320
 MIN_PHONE_DIGIT_COUNT = 7
 ROUNDED_NUMBER_PATTERN = re.compile(r"\+?\d([.,]\d+)?E\+?\d+", re.IGNORECASE)
+BRACKETED_EMAIL_PATTERN = re.compile("<([^<>]+)>$")
+ZERO_FRACTION_PATTERN = re.compile(r"(\+?\d+)[.,]0")
 
 
 class SkipReason(models.TextChoices):
@@ -48,8 +51,7 @@ class Skip:
     value: str = ""
 
 
-@dataclass(frozen=True)
-class ImportRow:
+class ImportRow(NamedTuple):
     """In a row with a `skip`, an `email` or `phone` that could not be read is None."""
 
     record: Record
@@ -78,6 +80,9 @@ class RowParser:
             self._columns[ImportField.FIRST_NAME] + self._columns[ImportField.FULL_NAME],
             key=lambda column: column.subject,
         )
+        self._last_name_columns = {
+            subject: self._find_last_name_column(subject) for subject in Subject
+        }
 
     def parse_row(self, record: Record) -> ImportRow:
         cells = record.cells
@@ -133,12 +138,13 @@ class RowParser:
         return "", self._read_last_name(cells, Subject.ATTENDEE)
 
     def _read_last_name(self, cells: list[str], subject: Subject) -> str:
-        """Read the last name of `subject`, so that an attendee never gets the buyer's."""
+        column = self._last_name_columns[subject]
+        return unescape_cell(cells[column.index]) if column else ""
+
+    def _find_last_name_column(self, subject: Subject) -> Column | None:
+        """Find the last name of `subject`, so that an attendee never gets the buyer's."""
         columns = self._columns[ImportField.LAST_NAME]
-        if not columns:
-            return ""
-        column = min(columns, key=lambda column: abs(column.subject - subject))
-        return unescape_cell(cells[column.index])
+        return min(columns, key=lambda column: abs(column.subject - subject), default=None)
 
     def _find_cancelled_status(self, cells: list[str]) -> str | None:
         for column in self._columns[ImportField.STATUS]:
@@ -150,7 +156,9 @@ class RowParser:
         if ROUNDED_NUMBER_PATTERN.fullmatch(text):
             return None
         # A spreadsheet writes 4155550134 as '4155550134, ="4155550134" or 4155550134.0.
-        number = re.sub(r"^(\+?\d+)[.,]0$", r"\1", _get_first_value(text).strip("'=\""))
+        number = _get_first_value(text).strip("'=\"")
+        if match := ZERO_FRACTION_PATTERN.fullmatch(number):
+            number = match[1]
         # Without a country, phonenumbers knows no international prefix.
         if self._country_code is None:
             number = re.sub("^00", "+", number)
@@ -181,13 +189,13 @@ def split_full_name(text: str) -> tuple[str, str]:
 
 def _get_first_value(text: str) -> str:
     """Google Contacts joins several values with " ::: ", and mail programs with a semicolon."""
-    return re.split(":::|;", text[:MAX_CONTACT_LENGTH])[0].strip()
+    return text[:MAX_CONTACT_LENGTH].partition(":::")[0].partition(";")[0].strip()
 
 
 def _extract_email(text: str) -> str:
     """Return the address in "Amara <amara@example.org>" or "mailto:amara@example.org"."""
     value = _get_first_value(text)
-    match = re.search("<([^<>]+)>$", value)
+    match = BRACKETED_EMAIL_PATTERN.search(value)
     return (match[1] if match else value).removeprefix("mailto:")
 
 

@@ -116,7 +116,7 @@ def _build_attendees(
     for row in plan.valid_rows:
         ticket_type = upload.get_ticket_type(row)
         attendee = Attendee(
-            event=event,
+            event_id=event.id,
             source=AttendeeSource.IMPORT,
             first_name=row.first_name,
             last_name=row.last_name,
