@@ -6,6 +6,7 @@ from django.core.management.base import BaseCommand, CommandParser
 from django.db import connection
 
 from turnout.attendees.models import Attendee
+from turnout.core.bulk import copy_instances
 from turnout.events.models import Event
 from turnout.payments.models import Payment
 from turnout.sponsors.models import Lead
@@ -46,7 +47,7 @@ def _create_payments(event: Event, attendees: list[Attendee]) -> None:
         )
         for attendee in attendees
     ]
-    Payment.objects.bulk_create(payments, batch_size=INSERT_BATCH_SIZE)
+    copy_instances(Payment, payments)
 
 
 def _create_responses(event: Event, attendees: list[Attendee]) -> None:
@@ -78,4 +79,4 @@ def _create_leads(event: Event, attendees: list[Attendee]) -> None:
         Lead(event=event, sponsor=random.choice(sponsors), attendee=attendee, rating=3)
         for attendee in attendees
     ]
-    Lead.objects.bulk_create(leads, batch_size=INSERT_BATCH_SIZE)
+    copy_instances(Lead, leads)
