@@ -16,7 +16,7 @@ JSON_CAMEL_CASE = {"JSON_UNDERSCOREIZE": {"no_underscore_before_number": True}}
 
 SPECTACULAR_SETTINGS = {
     "TITLE": "Turnout API",
-    "VERSION": "1.0.0",
+    "VERSION": "1.1.0",
     "CAMELIZE_NAMES": True,
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
