@@ -3,7 +3,7 @@ import { InMemoryServer } from '../../test/server/InMemoryServer';
 import { HttpError } from '../../test/server/Router';
 import { flushTasks, listSentOperations, TestPhone } from '../../test/TestPhone';
 import type { Attendee, Event } from '../api/types';
-import { MAX_BACKOFF_MS, MIN_BACKOFF_MS, SYNC_INTERVAL_MS } from '../constants/timing';
+import { MAX_BACKOFF_MS, MIN_BACKOFF_MS } from '../constants/timing';
 import { getCachePrefix, getQueuePrefix } from '../db/keys';
 import { isFailed } from '../domain/operations';
 import { generatePassCode } from '../domain/passCodes';
