@@ -30,7 +30,7 @@ application = socketio.ASGIApp(
 gc.freeze()
 # A request's objects are mostly freed by reference counting. At the default of 700 allocations,
 # an import or a long page starts collections that find nothing.
-gc.set_threshold(50_000)
+gc.set_threshold(10_000)
 # The thread that holds an event's lock needs the GIL after each query. At the default of 5 ms,
 # it waits that long each time while every other scan waits for it.
 sys.setswitchinterval(0.0005)
