@@ -29,11 +29,11 @@ export interface FeedPosition {
 /** The server's attendee rows of one event, in memory and in storage. */
 export class AttendeeCache implements AttendeeTable {
   readonly rows: Attendee[] = [];
-  readonly indexById = new Map<string, number>();
   readonly indexByPassCode = new Map<string, number>();
   position: FeedPosition = { cursor: '', isComplete: false, syncedAt: null };
   isDeleted = false;
 
+  private builtIndexById?: Map<string, number>;
   private readonly unsavedChunkIndexes = new Set<number>();
   private readonly mutex = new Mutex();
   private readonly prefix: string;
@@ -44,6 +44,12 @@ export class AttendeeCache implements AttendeeTable {
     private readonly eventId: string,
   ) {
     this.prefix = getAttendeeCachePrefix(userId, eventId);
+  }
+
+  /** Built at its first use, since the scanner starts with lookups by pass code alone. */
+  get indexById(): ReadonlyMap<string, number> {
+    this.builtIndexById ??= new Map(this.rows.map((row, index) => [row.id, index]));
+    return this.builtIndexById;
   }
 
   async load(): Promise<void> {
@@ -113,7 +119,7 @@ export class AttendeeCache implements AttendeeTable {
 
   private setRow(index: number, row: Attendee): void {
     this.rows[index] = row;
-    this.indexById.set(row.id, index);
+    this.builtIndexById?.set(row.id, index);
     this.indexByPassCode.set(row.passCode, index);
     for (const passCode of row.replacedPassCodes) {
       this.indexByPassCode.set(passCode, index);

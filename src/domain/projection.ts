@@ -41,17 +41,18 @@ export function projectOperations(
     return index !== undefined && index < storedRowCount ? index : undefined;
   }
 
-  function findIndex(id: string): number | undefined {
-    return checkStoredIndex(table.indexById.get(id)) ?? queuedIndexById.get(id);
+  function findPassCodeIndex(passCode: string): number | undefined {
+    return (
+      checkStoredIndex(table.indexByPassCode.get(passCode)) ?? queuedIndexByPassCode.get(passCode)
+    );
   }
 
   function findById(id = ''): Attendee | undefined {
-    return attendees[findIndex(id) ?? -1];
+    return attendees[checkStoredIndex(table.indexById.get(id)) ?? queuedIndexById.get(id) ?? -1];
   }
 
   function findByPassCode(passCode: string): Attendee | undefined {
-    const storedIndex = checkStoredIndex(table.indexByPassCode.get(passCode));
-    return attendees[storedIndex ?? queuedIndexByPassCode.get(passCode) ?? -1];
+    return attendees[findPassCodeIndex(passCode) ?? -1];
   }
 
   function applyOperation(operation: PendingOp): Attendee | undefined {
@@ -90,7 +91,7 @@ export function projectOperations(
   for (const operation of operations) {
     const attendee = isUndecided(operation) ? undefined : applyOperation(operation);
     if (attendee) {
-      const index = findIndex(attendee.id) ?? attendees.length;
+      const index = findPassCodeIndex(attendee.passCode) ?? attendees.length;
       attendees[index] = attendee;
       queuedIndexById.set(attendee.id, index);
       queuedIndexByPassCode.set(attendee.passCode, index);
